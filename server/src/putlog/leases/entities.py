@@ -1,0 +1,3 @@
+from putlog.records.entity import AnyEntity
+
+ENTITIES: list[AnyEntity] = []

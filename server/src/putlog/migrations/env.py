@@ -1,0 +1,16 @@
+from alembic import context
+from sqlalchemy import create_engine
+from sqlmodel import SQLModel
+
+import putlog.api  # noqa: F401  (imports every table into SQLModel.metadata)
+from putlog.database import get_driver_url
+from putlog.settings import DatabaseSettings
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+engine = create_engine(get_driver_url(database_url))
+
+with engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=SQLModel.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
+engine.dispose()

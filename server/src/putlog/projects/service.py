@@ -1,0 +1,71 @@
+import hashlib
+
+from sqlalchemy import ScalarSelect, Select, exists, func, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from putlog.accounts.caller import Caller
+from putlog.inspections.models import ChecklistTemplate
+from putlog.people.models import Company, Role, Shift
+from putlog.people.permissions import DEFAULT_ROLES
+from putlog.projects.models import Project, ProjectCounter
+from putlog.projects.schemas import ProjectRead, ProjectRevisions
+from putlog.records.models import RecordTable
+from putlog.records.reading import select_highest_revision
+from putlog.records.writer import Actor, write_project
+from putlog.registry import ENTITIES
+
+
+async def create_project(session: AsyncSession, project: Project, actor: Actor) -> None:
+    """Store `project` with its revision counter and the default roles."""
+    session.add(project)
+    await session.flush()
+    session.add(ProjectCounter(project_id=project.id))
+    await session.flush()
+    async with write_project(session, project.id, actor) as writer:
+        await writer.save_all(
+            [
+                Role(
+                    project_id=project.id,
+                    id=role.id,
+                    name=role.name,
+                    permissions=sorted(role.permissions),
+                )
+                for role in DEFAULT_ROLES
+            ]
+        )
+
+
+def select_record_ids(table: type[RecordTable]) -> ScalarSelect[str]:
+    return select(col(table.id)).where(col(table.project_id) == Project.id).scalar_subquery()
+
+
+async def list_projects(session: AsyncSession, caller: Caller) -> list[ProjectRead]:
+    statement = (
+        select(
+            Project,
+            func.array(select_record_ids(Company)).label("company_ids"),
+            func.array(select_record_ids(ChecklistTemplate)).label("checklist_template_ids"),
+            exists().where(col(Shift.project_id) == Project.id).label("shift_defined"),
+        )
+        .where(col(Project.id).in_(caller.user.project_ids))
+        .order_by(col(Project.name))
+    )
+    connection = await session.connection()
+    return [ProjectRead.model_validate(row) for row in await connection.execute(statement)]
+
+
+async def get_revisions(session: AsyncSession, caller: Caller, project_id: str) -> ProjectRevisions:
+    member = caller.get_member(project_id)
+    statement: Select[*tuple[int, ...]] = select(
+        col(Project.revision).label(Project.get_entity_name()),
+        *(
+            select_highest_revision(entity, project_id).label(entity.name)
+            for entity in ENTITIES.values()
+            if member.has_permission(entity.read_permission)
+        ),
+    ).where(col(Project.id) == project_id)
+    connection = await session.connection()
+    revisions = (await connection.execute(statement)).mappings().one()
+    access_hash = hashlib.sha256(caller.user.model_dump_json().encode()).hexdigest()[:12]
+    return ProjectRevisions(revisions=dict(revisions), access_hash=access_hash)

@@ -1,0 +1,5 @@
+from seed.site import DemoSite
+
+
+async def seed_timesheets(site: DemoSite) -> None:
+    pass

@@ -1,0 +1,28 @@
+import { useMemo, useState } from 'react';
+
+import { createMatcher, normalizeForSearch } from '@/domain/text';
+
+export interface Search<Item> {
+  query: string;
+  setQuery(query: string): void;
+  results: Item[];
+}
+
+/** Keep `items` and `getSearchText` stable: the search index is rebuilt when either changes. */
+export function useSearch<Item>(
+  items: Item[],
+  getSearchText: (item: Item) => string,
+): Search<Item> {
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const searchTexts = useMemo(
+    () => (isSearching ? items.map((item) => normalizeForSearch(getSearchText(item))) : null),
+    [items, getSearchText, isSearching],
+  );
+  const results = useMemo(() => {
+    if (!searchTexts) return items;
+    const isMatch = createMatcher(query);
+    return items.filter((_, index) => isMatch(searchTexts[index] ?? ''));
+  }, [items, searchTexts, query]);
+  return { query, setQuery, results };
+}

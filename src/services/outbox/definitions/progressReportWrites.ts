@@ -1,0 +1,3 @@
+import type { WriteDefinitions } from '../writeDefinition';
+
+export const progressReportWrites: WriteDefinitions = {};

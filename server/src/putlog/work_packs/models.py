@@ -1,5 +1,8 @@
 from datetime import date
 
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field
+
 from putlog.records.models import RecordTable, create_revision_index
 
 
@@ -15,3 +18,4 @@ class WorkPack(RecordTable, table=True):
     activity: str = "build"
     planned_date: date | None = None
     status: str = "active"
+    drawing_keys: list[str] = Field(default_factory=list, sa_type=JSONB)

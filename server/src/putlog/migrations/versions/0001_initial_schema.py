@@ -232,6 +232,7 @@ def upgrade() -> None:
         sa.Column("activity", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("planned_date", sa.Date(), nullable=True),
         sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("drawing_keys", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["project_id"],
             ["projects.id"],
@@ -344,6 +345,94 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "id"),
     )
     op.create_index("ix_scaffolds_revision", "scaffolds", ["project_id", "revision"], unique=False)
+    op.create_table(
+        "progress_reports",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("work_pack_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("field_copy_author_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("build_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("activity", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("work_done", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("start_time", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("end_time", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("materials", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("delays", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("delay_minutes", sa.Integer(), nullable=False),
+        sa.Column("photo_keys", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sections", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("labour_minutes", sa.Integer(), nullable=False),
+        sa.Column("filed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id", "field_copy_author_id"],
+            ["people.project_id", "people.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "work_pack_id"],
+            ["work_packs.project_id", "work_packs.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_progress_reports_revision", "progress_reports", ["project_id", "revision"], unique=False
+    )
+    op.create_index(
+        "ix_progress_reports_work_pack",
+        "progress_reports",
+        ["project_id", "work_pack_id"],
+        unique=False,
+    )
+    op.create_table(
+        "requisitions",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("work_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("purpose", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("scaffold_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("priority", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("work_pack_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("tag_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_keys", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("rejection_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("decided_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id", "scaffold_id"],
+            ["scaffolds.project_id", "scaffolds.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "work_pack_id"],
+            ["work_packs.project_id", "work_packs.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_requisitions_number", "requisitions", ["project_id", "number"], unique=False
+    )
+    op.create_index(
+        "ix_requisitions_revision", "requisitions", ["project_id", "revision"], unique=False
+    )
     op.create_table(
         "tags",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),

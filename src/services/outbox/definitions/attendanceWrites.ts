@@ -1,3 +1,21 @@
+import { isInsideBoundary } from '@/domain/boundary';
+
 import type { WriteDefinitions } from '../writeDefinition';
 
-export const attendanceWrites: WriteDefinitions = {};
+const TITLES = { in: 'Site sign-in', out: 'Site sign-out' };
+
+export const attendanceWrites: WriteDefinitions = {
+  'attendance-records': {
+    area: 'attendance',
+    describeWrite: ({ type, auto, userId }, getRecords) => ({
+      title: auto ? 'Automatic sign-out' : TITLES[type],
+      subtitle: getRecords('people').get(userId)?.name,
+    }),
+    predictFields: ({ lat, lng }, { origin, project }) => ({
+      insideBoundary:
+        lat === null || lng === null ? null : isInsideBoundary(project.boundary, { lat, lng }),
+      recordedBy: origin.userId,
+    }),
+    getMediaKeys: ({ signatureUri }) => (signatureUri ? [signatureUri] : []),
+  },
+};

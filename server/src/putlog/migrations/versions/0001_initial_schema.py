@@ -106,6 +106,29 @@ def upgrade() -> None:
     )
     op.create_index("ix_companies_revision", "companies", ["project_id", "revision"], unique=False)
     op.create_table(
+        "competency_templates",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("criteria", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("validity_months", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_competency_templates_revision",
+        "competency_templates",
+        ["project_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "crews",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -345,6 +368,81 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "id"),
     )
     op.create_index("ix_scaffolds_revision", "scaffolds", ["project_id", "revision"], unique=False)
+    op.create_table(
+        "attendance_records",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=True),
+        sa.Column("lng", sa.Float(), nullable=True),
+        sa.Column("inside_boundary", sa.Boolean(), nullable=True),
+        sa.Column("fit_for_work", sa.Boolean(), nullable=True),
+        sa.Column("signature_uri", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("recorded_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("auto", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "user_id"],
+            ["people.project_id", "people.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_attendance_records_revision",
+        "attendance_records",
+        ["project_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_attendance_records_user",
+        "attendance_records",
+        ["project_id", "user_id", "at"],
+        unique=False,
+    )
+    op.create_table(
+        "competency_evaluations",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("evaluator_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("template_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("result", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("signature_uri", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "template_id"],
+            ["competency_templates.project_id", "competency_templates.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "user_id"],
+            ["people.project_id", "people.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_competency_evaluations_revision",
+        "competency_evaluations",
+        ["project_id", "revision"],
+        unique=False,
+    )
     op.create_table(
         "progress_reports",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),

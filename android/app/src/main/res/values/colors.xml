@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#B20000</color>
+</resources>

@@ -145,6 +145,32 @@ def upgrade() -> None:
     )
     op.create_index("ix_crews_revision", "crews", ["project_id", "revision"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("kind", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("notes", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attendee_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attached_document_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("file_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("file_byte_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id", "attached_document_id"],
+            ["documents.project_id", "documents.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index("ix_documents_revision", "documents", ["project_id", "revision"], unique=False)
+    op.create_table(
         "login_sessions",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("account_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -369,6 +395,35 @@ def upgrade() -> None:
     )
     op.create_index("ix_scaffolds_revision", "scaffolds", ["project_id", "revision"], unique=False)
     op.create_table(
+        "timesheets",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("company_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("shift_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "company_id"],
+            ["companies.project_id", "companies.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "shift_id"],
+            ["shifts.project_id", "shifts.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+        sa.UniqueConstraint("project_id", "date", "company_id"),
+    )
+    op.create_index(
+        "ix_timesheets_revision", "timesheets", ["project_id", "revision"], unique=False
+    )
+    op.create_table(
         "attendance_records",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -440,6 +495,43 @@ def upgrade() -> None:
     op.create_index(
         "ix_competency_evaluations_revision",
         "competency_evaluations",
+        ["project_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "document_signatures",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("document_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("signature_uri", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "document_id"],
+            ["documents.project_id", "documents.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "user_id"],
+            ["people.project_id", "people.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_document_signatures_document",
+        "document_signatures",
+        ["project_id", "document_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_document_signatures_revision",
+        "document_signatures",
         ["project_id", "revision"],
         unique=False,
     )

@@ -1,0 +1,77 @@
+/** One frame of the 2D site plan, in screen coordinates. */
+import { createProjection, getVisibleBounds, type Camera, type Viewport } from './camera';
+import { getBounds, getCorners, hasOverlap, type Point, type SiteArea } from './ground';
+import { queryQuadtree, type QuadtreeNode } from './quadtree';
+import { createPolygonPath, formatPoint } from './svgPath';
+
+export interface Footprint extends Point {
+  lengthM: number;
+  widthM: number;
+}
+
+export interface Plan {
+  rings: Point[][];
+  areas: SiteArea[];
+  footprints: QuadtreeNode<Footprint>;
+}
+
+export interface AreaLabel extends Point {
+  name: string;
+}
+
+export interface PlanFrame {
+  boundaryPath: string;
+  areasPath: string;
+  footprintsPath: string;
+  labels: AreaLabel[];
+}
+
+const MAX_FOOTPRINT_COUNT = 400;
+const MIN_FOOTPRINT_PX = 3;
+const CULL_MARGIN_M = 20;
+const LABEL_SIZE = { width: 72, height: 16 };
+
+/** Puts each area's name under its lowest edge, omitting names that would overlap. */
+export function layoutAreaLabels(
+  areas: SiteArea[],
+  toScreen: (point: Point) => Point,
+): AreaLabel[] {
+  const labels: AreaLabel[] = [];
+  for (const { name, bounds } of areas) {
+    const { minX, maxX, maxY: y } = getBounds(getCorners(bounds).map(toScreen));
+    const x = (minX + maxX) / 2;
+    const isCovered = labels.some(
+      (other) =>
+        Math.abs(other.x - x) < LABEL_SIZE.width && Math.abs(other.y - y) < LABEL_SIZE.height,
+    );
+    if (name && !isCovered) labels.push({ name, x, y });
+  }
+  return labels;
+}
+
+export function computePlanFrame(plan: Plan, camera: Camera, viewport: Viewport): PlanFrame {
+  const projection = createProjection(camera, viewport);
+  const { toScreen } = projection;
+  const visibleBounds = getVisibleBounds(projection, viewport, CULL_MARGIN_M * camera.scale);
+  const nodes = queryQuadtree(
+    plan.footprints,
+    (bounds) => hasOverlap(bounds, visibleBounds),
+    MAX_FOOTPRINT_COUNT,
+  );
+  let footprintsPath = '';
+  for (const { items } of nodes) {
+    const footprint = items[0];
+    if (!footprint) continue;
+    const { x, y } = toScreen(footprint);
+    const width = Math.round(Math.max(footprint.lengthM * camera.scale, MIN_FOOTPRINT_PX));
+    const height = Math.round(Math.max(footprint.widthM * camera.scale, MIN_FOOTPRINT_PX));
+    footprintsPath += `M${formatPoint(x - width / 2, y - height / 2)}h${width}v${height}h-${width}z`;
+  }
+  const drawRing = (ring: Point[]): string => createPolygonPath(ring.map(toScreen));
+  return {
+    boundaryPath: plan.rings.map(drawRing).join(''),
+    areasPath: plan.areas.map(({ bounds }) => drawRing(getCorners(bounds))).join(''),
+    footprintsPath,
+    labels: layoutAreaLabels(plan.areas, toScreen),
+  };
+}

@@ -1,0 +1,79 @@
+/** Which muster is running, and which check-ins count for it. */
+import type { RecordMap, RecordOf } from '@/types/api';
+
+import { sortBy } from './collections';
+import { MINUTE_MS } from './time';
+
+export type Muster = RecordOf<'musters'>;
+export type MusterType = Muster['musterType'];
+export type CheckIn = RecordOf<'muster-check-ins'>;
+
+export const MUSTER_TYPE_LABELS: Record<MusterType, string> = {
+  fire: 'Fire',
+  gas: 'Gas release',
+  weather: 'Severe weather',
+  drill: 'Drill',
+  other: 'Other emergency',
+};
+
+export const MERGE_WINDOW_MS = 10 * MINUTE_MS;
+/** A start that is still unsent after this long must be confirmed again. */
+export const MAX_UNSENT_START_MS = 10 * MINUTE_MS;
+/** A check-in counts for a muster that starts up to this long after it. */
+export const EARLY_CHECK_IN_WINDOW_MS = 15 * MINUTE_MS;
+
+/** Whether the server has stored the record. */
+export function isStored({ revision }: { revision: number }): boolean {
+  return revision > 0;
+}
+
+/**
+ * The phone can hold two active musters, while a start is unsent or before it has pulled the end of
+ * a replaced one. The unsent one wins, then the one that the server stored last.
+ */
+export function getActiveMuster(musters: Iterable<Muster>): Muster | undefined {
+  const activeMusters = [...musters].filter(({ status }) => status === 'active');
+  return sortBy(activeMusters, ({ revision }) => revision || Infinity).at(-1);
+}
+
+/** Whether a start at `nowMs` joins `activeMuster`. Otherwise it replaces it. */
+export function willMergeInto(activeMuster: Muster, nowMs: number): boolean {
+  const ageMs = nowMs - Date.parse(activeMuster.calledAt);
+  return activeMuster.musterType !== 'drill' && ageMs < MERGE_WINDOW_MS;
+}
+
+/** Returns the id of the muster that a start merged into, or else `musterId` itself. */
+export function resolveMusterId(musters: RecordMap<'musters'>, musterId: string): string {
+  return musters.get(musterId)?.mergedIntoId ?? musterId;
+}
+
+/** Removes withdrawals, and the check-ins that their own authors withdrew. */
+export function omitWithdrawn(checkIns: CheckIn[]): CheckIn[] {
+  const withdrawnKeys = new Set(
+    checkIns.flatMap(({ withdrawnCheckInId: id, createdBy }) => (id ? `${id}/${createdBy}` : [])),
+  );
+  return checkIns.filter(
+    ({ id, createdBy, withdrawnCheckInId }) =>
+      !withdrawnCheckInId && !withdrawnKeys.has(`${id}/${createdBy}`),
+  );
+}
+
+/**
+ * Returns the check-ins for `muster`, with those that the server has yet to match to it by time.
+ * With no muster, returns the check-ins that a muster starting at `nowMs` would count.
+ */
+export function listCheckIns(
+  checkIns: CheckIn[],
+  musters: RecordMap<'musters'>,
+  muster: Muster | undefined,
+  nowMs: number,
+): CheckIn[] {
+  const startMs = muster ? Date.parse(muster.calledAt) : nowMs;
+  const from = new Date(startMs - EARLY_CHECK_IN_WINDOW_MS).toISOString();
+  return omitWithdrawn(checkIns).filter((checkIn) => {
+    const { musterId, requestedMusterId, at } = checkIn;
+    if (musterId) return resolveMusterId(musters, musterId) === muster?.id;
+    if (muster && requestedMusterId === muster.id) return true;
+    return at >= from && (!muster?.endedAt || at <= muster.endedAt);
+  });
+}

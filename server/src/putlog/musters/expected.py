@@ -1,9 +1,10 @@
 """A muster's expected list: a snapshot at the call, then one more row per attendance change."""
 
 from datetime import timedelta
+from typing import Any
 from uuid import uuid4
 
-from sqlalchemy import ColumnElement, select, true
+from sqlalchemy import ColumnElement, Select, select, true
 from sqlmodel import col
 from sqlmodel import select as select_model
 
@@ -37,7 +38,7 @@ async def list_roster_entries(
         .limit(1)
         .lateral()
     )
-    statement = (
+    statement: Select[*tuple[Any, ...]] = (
         select(col(Person.id).label("user_id"), latest.c.type, latest.c.at)
         .join(latest, true())
         .where(

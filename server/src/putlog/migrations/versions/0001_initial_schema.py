@@ -226,6 +226,40 @@ def upgrade() -> None:
         "ix_muster_points_revision", "muster_points", ["project_id", "revision"], unique=False
     )
     op.create_table(
+        "musters",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("muster_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("called_by", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("called_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("merged_into_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("replaced_by_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("ended_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("end_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "merged_into_id"],
+            ["musters.project_id", "musters.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_musters_active",
+        "musters",
+        ["project_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index("ix_musters_revision", "musters", ["project_id", "revision"], unique=False)
+    op.create_table(
         "project_counters",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -331,6 +365,31 @@ def upgrade() -> None:
         "hazard_assessments",
         ["project_id", "revision"],
         unique=False,
+    )
+    op.create_table(
+        "muster_rosters",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("muster_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "muster_id"],
+            ["musters.project_id", "musters.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_muster_rosters_muster", "muster_rosters", ["project_id", "muster_id"], unique=False
+    )
+    op.create_index(
+        "ix_muster_rosters_revision", "muster_rosters", ["project_id", "revision"], unique=False
     )
     op.create_table(
         "people",
@@ -534,6 +593,42 @@ def upgrade() -> None:
         "document_signatures",
         ["project_id", "revision"],
         unique=False,
+    )
+    op.create_table(
+        "muster_check_ins",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("muster_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("requested_muster_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("muster_point_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("withdrawn_check_in_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("user_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=True),
+        sa.Column("lng", sa.Float(), nullable=True),
+        sa.Column("queued_offline", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "muster_id"],
+            ["musters.project_id", "musters.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "user_id"],
+            ["people.project_id", "people.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_muster_check_ins_muster", "muster_check_ins", ["project_id", "muster_id"], unique=False
+    )
+    op.create_index(
+        "ix_muster_check_ins_revision", "muster_check_ins", ["project_id", "revision"], unique=False
     )
     op.create_table(
         "progress_reports",

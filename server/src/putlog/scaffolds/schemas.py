@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from putlog.records.schemas import RecordRead
+from putlog.records.schemas import RecordRead, RecordWrite
 from putlog.schemas import ApiModel, Latitude, Longitude, Name, RecordId, ShortText
 
 Metres = Annotated[float, Field(gt=0, le=500)]
@@ -20,4 +20,8 @@ class ScaffoldFields(ApiModel):
 
 
 class ScaffoldRead(ScaffoldFields, RecordRead):
+    pass
+
+
+class ScaffoldWrite(ScaffoldFields, RecordWrite):
     pass

@@ -28,3 +28,22 @@ class Tag(RecordTable, table=True):
     restriction_ids: list[str] = Field(default_factory=list, sa_type=JSONB)
     last_inspected_at: datetime | None = None
     last_inspected_by: str | None = None
+
+
+class TagStatusChange(RecordTable, table=True):
+    __tablename__ = "tag_status_changes"
+    __table_args__ = (
+        create_revision_index("tag_status_changes"),
+        create_reference("tag_id", "tags"),
+        Index("ix_tag_status_changes_scaffold", "project_id", "scaffold_id"),
+    )
+
+    tag_id: str
+    scaffold_id: str
+    colour: str
+    status: str | None = None
+    reason: str
+    at: datetime
+    cleared_restriction_ids: list[str] = Field(default_factory=list, sa_type=JSONB)
+    # False when the tag kept a stricter colour, or was already dismantled.
+    is_applied: bool = True

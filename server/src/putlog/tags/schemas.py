@@ -44,7 +44,7 @@ class TagStatusChangeFields(ApiModel):
     status: Literal["active", "dismantled"] | None = None
     reason: LongText
     at: Timestamp
-    cleared_restriction_ids: RestrictionIds = []
+    cleared_restriction_ids: RestrictionIds = Field(default_factory=list)
 
 
 class TagStatusChangeWrite(TagStatusChangeFields, RecordWrite):

@@ -62,7 +62,7 @@ class TagStatusChangeEntity(WritableEntity[TagStatusChange, TagStatusChangeWrite
         self, context: WriteContext, payload: TagStatusChangeWrite, existing: TagStatusChange | None
     ) -> ColumnValues:
         tag = await context.get_referenced(Tag, payload.tag_id)
-        values = self.get_payload_values(payload) | {
+        values: ColumnValues = self.get_payload_values(payload) | {
             "scaffold_id": tag.scaffold_id,
             "at": limit_event_time(context, payload.at, payload.device_time),
         }

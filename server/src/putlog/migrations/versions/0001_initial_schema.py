@@ -43,6 +43,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sync_epoch"),
     )
     op.create_table(
+        "assets",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("target_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("serial_number", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("restriction_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("last_inspected_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index("ix_assets_revision", "assets", ["project_id", "revision"], unique=False)
+    op.create_table(
         "audit_entries",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -170,6 +190,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "id"),
     )
     op.create_index("ix_documents_revision", "documents", ["project_id", "revision"], unique=False)
+    op.create_table(
+        "inspections",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("target_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("target_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("scaffold_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("template_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("template_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("result", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("photo_keys", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("action_taken", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("further_action", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("signature_uri", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "cleared_restriction_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_inspections_revision", "inspections", ["project_id", "revision"], unique=False
+    )
+    op.create_index(
+        "ix_inspections_scaffold", "inspections", ["project_id", "scaffold_id"], unique=False
+    )
+    op.create_index(
+        "ix_inspections_target", "inspections", ["project_id", "target_id"], unique=False
+    )
     op.create_table(
         "login_sessions",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -750,4 +807,43 @@ def upgrade() -> None:
     )
     op.create_index("ix_tags_revision", "tags", ["project_id", "revision"], unique=False)
     op.create_index("ix_tags_scaffold", "tags", ["project_id", "scaffold_id"], unique=False)
+    op.create_table(
+        "tag_status_changes",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("tag_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("scaffold_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("colour", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("status", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "cleared_restriction_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("is_applied", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "tag_id"],
+            ["tags.project_id", "tags.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_tag_status_changes_revision",
+        "tag_status_changes",
+        ["project_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_tag_status_changes_scaffold",
+        "tag_status_changes",
+        ["project_id", "scaffold_id"],
+        unique=False,
+    )
     op.execute("INSERT INTO server_state (sync_epoch) VALUES (gen_random_uuid()::text)")

@@ -34,6 +34,7 @@ export function createWorkPack(
     buildType: 'Tower',
     activity: 'build',
     plannedDate: null,
+    drawingKeys: [],
     status: 'active',
     ...fields,
   };

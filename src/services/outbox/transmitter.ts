@@ -31,7 +31,7 @@ export interface TransmitterDependencies {
 
 function buildRequest(item: OutboxItem, sentAt: string): ApiRequest {
   const { entity, recordId: id, projectId, payload, baseRevision, createdAt } = item;
-  const endpoint = getWriteDefinition(entity).getEndpoint?.(payload);
+  const endpoint = getWriteDefinition(entity).getEndpoint?.(payload, projectId);
   return {
     ...(endpoint ?? { method: 'PUT', path: `/${entity}/${id}` }),
     idempotencyKey: item.id,

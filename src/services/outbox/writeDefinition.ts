@@ -69,7 +69,7 @@ export interface WriteDefinition<Name extends WritableEntityName> {
   getMediaKeys?(payload: PayloadOf<Name>): string[];
   getPriority?(payload: PayloadOf<Name>, getRecords: RecordReader): number;
   /** Replaces `PUT /<entity>/{id}`. */
-  getEndpoint?(payload: PayloadOf<Name>): Pick<ApiRequest, 'method' | 'path'>;
+  getEndpoint?(payload: PayloadOf<Name>, projectId: string): Pick<ApiRequest, 'method' | 'path'>;
   /** After this age the item is not sent until its author confirms it again. */
   getMaxUnsentMs?(payload: PayloadOf<Name>): number | undefined;
   /**

@@ -23,15 +23,21 @@ BearerCredentials = Annotated[
 ]
 
 
+def read_bearer_session_id(
+    settings: Settings, credentials: HTTPAuthorizationCredentials | None
+) -> str:
+    if credentials is None:
+        raise UnauthorizedError("missing_token", "the Authorization header has no bearer token")
+    return read_session_id(settings, credentials.credentials)
+
+
 async def get_caller(
     request: Request,
     credentials: BearerCredentials,
     settings: CurrentSettings,
     session: RequestSession,
 ) -> Caller:
-    if credentials is None:
-        raise UnauthorizedError("missing_token", "the Authorization header has no bearer token")
-    caller = await load_caller(session, read_session_id(settings, credentials.credentials))
+    caller = await load_caller(session, read_bearer_session_id(settings, credentials))
     request.state.sync_epoch = caller.sync_epoch
     return caller
 

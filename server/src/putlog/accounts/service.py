@@ -1,9 +1,11 @@
 import secrets
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
 from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import uuid4
 
-from sqlalchemy import Row, bindparam, delete, func, select
+from sqlalchemy import Row, Select, any_, bindparam, delete, func, select
 from sqlmodel import and_, col, or_
 from sqlmodel import select as select_model
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,13 +22,14 @@ MAX_FAILED_LOGINS = 10
 LOGIN_LOCKOUT = timedelta(minutes=5)
 REFRESH_TOKEN_TTL = timedelta(days=30)
 
-# One row for each role that the caller holds in each project.
-CALLER_STATEMENT = (
+# One row for each role that each caller holds in each project.
+CALLER_STATEMENT: Select[*tuple[Any, ...]] = (
     select(
         col(Account.id),
         col(Account.name),
         col(Account.employee_number),
         col(Account.must_change_password),
+        col(LoginSession.id).label("session_id"),
         col(LoginSession.device_id),
         select(col(ServerState.sync_epoch)).scalar_subquery().label("sync_epoch"),
         col(Person.project_id),
@@ -40,7 +43,7 @@ CALLER_STATEMENT = (
         Role,
         and_(Role.project_id == Person.project_id, func.jsonb_exists(Person.role_ids, Role.id)),
     )
-    .where(col(LoginSession.id) == bindparam("session_id"))
+    .where(col(LoginSession.id) == any_(bindparam("session_ids")))
     .order_by(col(Person.project_id))
 )
 
@@ -113,12 +116,26 @@ async def revoke_login_session(session: AsyncSession, session_id: str) -> None:
     await session.exec(delete(LoginSession).where(col(LoginSession.id) == session_id))
 
 
-async def load_caller(session: AsyncSession, session_id: str) -> Caller:
+async def load_callers(session: AsyncSession, session_ids: Iterable[str]) -> dict[str, Caller]:
+    """Return the callers by session id, in one statement. A revoked session is absent."""
     connection = await session.connection()
-    rows = list(await connection.execute(CALLER_STATEMENT, {"session_id": session_id}))
-    if not rows:
+    rows_by_session_id = defaultdict(list)
+    for row in await connection.execute(CALLER_STATEMENT, {"session_ids": list(session_ids)}):
+        rows_by_session_id[row.session_id].append(row)
+    return {
+        session_id: Caller(build_user(rows), session_id, rows[0].device_id, rows[0].sync_epoch)
+        for session_id, rows in rows_by_session_id.items()
+    }
+
+
+def require_caller(callers: Mapping[str, Caller], session_id: str) -> Caller:
+    if session_id not in callers:
         raise UnauthorizedError("invalid_token", "the access token's session is revoked")
-    return Caller(build_user(rows), session_id, rows[0].device_id, rows[0].sync_epoch)
+    return callers[session_id]
+
+
+async def load_caller(session: AsyncSession, session_id: str) -> Caller:
+    return require_caller(await load_callers(session, [session_id]), session_id)
 
 
 def build_user(rows: list[Row[*tuple[Any, ...]]]) -> User:

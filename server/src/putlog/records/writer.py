@@ -8,10 +8,10 @@ from datetime import UTC, datetime
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from pydantic_core import to_jsonable_python
-from sqlalchemy import func
+from pydantic_core import to_json, to_jsonable_python
+from sqlalchemy import func, text
 from sqlalchemy.orm.attributes import instance_state
-from sqlmodel import col, select
+from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from putlog.live.broadcaster import CHANGE_CHANNEL
@@ -33,6 +33,27 @@ class Actor:
 class Idempotency:
     key: str
     payload_hash: str
+
+
+@dataclass(frozen=True)
+class NewRecord:
+    """A row for `ProjectWriter.insert_all`. `values` must hold every column except `revision`."""
+
+    values: dict[str, Any]
+    actor: Actor
+    idempotency: Idempotency
+
+
+async def insert_rows(
+    session: AsyncSession, table: type[SQLModel], rows: list[dict[str, Any]]
+) -> None:
+    """Insert `rows` in one statement with one parameter, without ORM objects."""
+    name = table.__tablename__
+    source = f"json_populate_recordset(NULL::{name}, CAST(:rows AS json))"
+    connection = await session.connection()
+    await connection.execute(
+        text(f"INSERT INTO {name} SELECT * FROM {source}"), {"rows": to_json(rows).decode()}
+    )
 
 
 def get_changed_values(row: RecordTable | Project) -> dict[str, Any]:
@@ -67,29 +88,63 @@ class ProjectWriter:
             self._add_revision(row, None)
         await self.session.flush()
 
+    async def insert_all(self, table: type[RecordTable], records: Sequence[NewRecord]) -> None:
+        """Create several authors' records in three statements. Sets each `values["revision"]`."""
+        if not records:
+            return
+        entity_name = table.get_entity_name()
+        audited_names = {
+            name: to_camel(name) for name in table.model_fields.keys() - RecordRead.model_fields
+        }
+        audit_rows = []
+        for record in records:
+            values = record.values
+            changes = {alias: values[name] for name, alias in audited_names.items()}
+            audit_rows.append(
+                self._take_revision(
+                    entity_name, values["id"], changes, record.actor, record.idempotency
+                )
+            )
+            values["revision"] = self._counter.revision
+        await insert_rows(self.session, table, [record.values for record in records])
+        await insert_rows(self.session, AuditEntry, audit_rows)
+        await self.session.flush()
+
     def _add_revision(self, row: RecordTable | Project, idempotency: Idempotency | None) -> None:
         changes = get_changed_values(row)
         if not changes and idempotency is None:
             return
-        self._counter.revision += 1
-        row.revision = self._counter.revision
-        self.changed_entities.add(row.get_entity_name())
-        self.session.add(row)
-        self.session.add(
-            AuditEntry(
-                project_id=self.project.id,
-                revision=row.revision,
-                entity=row.get_entity_name(),
-                record_id=row.id,
-                user_id=self.actor.user_id,
-                device_id=self.actor.device_id,
-                idempotency_key=idempotency.key if idempotency else None,
-                payload_hash=idempotency.payload_hash if idempotency else None,
-                device_time=self.actor.device_time,
-                server_time=self.now,
-                changes=changes,
-            )
+        audit_values = self._take_revision(
+            row.get_entity_name(), row.id, changes, self.actor, idempotency
         )
+        row.revision = self._counter.revision
+        self.session.add(row)
+        self.session.add(AuditEntry(**audit_values))
+
+    def _take_revision(
+        self,
+        entity_name: str,
+        record_id: str,
+        changes: dict[str, Any],
+        actor: Actor,
+        idempotency: Idempotency | None,
+    ) -> dict[str, Any]:
+        """Increment the counter, and return the column values of that revision's audit entry."""
+        self._counter.revision += 1
+        self.changed_entities.add(entity_name)
+        return {
+            "project_id": self.project.id,
+            "revision": self._counter.revision,
+            "entity": entity_name,
+            "record_id": record_id,
+            "user_id": actor.user_id,
+            "device_id": actor.device_id,
+            "idempotency_key": idempotency.key if idempotency else None,
+            "payload_hash": idempotency.payload_hash if idempotency else None,
+            "device_time": actor.device_time,
+            "server_time": self.now,
+            "changes": changes,
+        }
 
 
 @asynccontextmanager

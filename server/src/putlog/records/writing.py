@@ -22,6 +22,8 @@ from putlog.records.writer import Actor, Idempotency, write_project
 # A smaller difference between sentAt and the server's clock is treated as network latency.
 CLOCK_OFFSET_TOLERANCE = timedelta(seconds=60)
 
+PayloadHashes = dict[str | None, str | None]
+
 
 def hash_payload(entity_name: str, record_id: str, payload: RecordWrite) -> str:
     """Hash the fields that the phone sent, except sentAt, which differs between attempts."""
@@ -53,7 +55,8 @@ async def apply_write(
     async with write_project(session, member.project_id, actor) as writer:
         context = WriteContext(writer, member, record_id, clock_offset)
         audit_entries = await list_audit_entries(context, entity.name, idempotency_key)
-        is_replay = check_replay(audit_entries, idempotency)
+        payload_hashes = {entry.idempotency_key: entry.payload_hash for entry in audit_entries}
+        is_replay = check_replay(payload_hashes, idempotency)
         existing = await session.get(entity.table, (member.project_id, record_id))
         if existing and is_replay:
             return existing
@@ -82,16 +85,14 @@ async def list_audit_entries(
     return list(await context.session.exec(statement))
 
 
-def check_replay(audit_entries: list[AuditEntry], idempotency: Idempotency) -> bool:
+def check_replay(payload_hashes_by_key: PayloadHashes, idempotency: Idempotency) -> bool:
     """Return whether this write is already stored; raise if its key had another payload."""
-    for entry in audit_entries:
-        if entry.idempotency_key != idempotency.key:
-            continue
-        if entry.payload_hash != idempotency.payload_hash:
-            detail = f"Idempotency-Key {idempotency.key} was used with another payload"
-            raise RuleError("idempotency_key_reused", detail)
-        return True
-    return False
+    if idempotency.key not in payload_hashes_by_key:
+        return False
+    if payload_hashes_by_key[idempotency.key] != idempotency.payload_hash:
+        detail = f"Idempotency-Key {idempotency.key} was used with another payload"
+        raise RuleError("idempotency_key_reused", detail)
+    return True
 
 
 async def check_update(

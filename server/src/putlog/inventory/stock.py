@@ -66,8 +66,9 @@ async def update_yard_stock(writer: ProjectWriter, movement: InventoryMovement) 
 async def update_scaffold_balance(writer: ProjectWriter, movement: InventoryMovement) -> None:
     if movement.scaffold_id is None:
         return
-    key = {"project_id": writer.project.id, "id": movement.scaffold_id}
-    balance = await writer.session.get(ScaffoldBalance, key) or ScaffoldBalance(**key)
+    balance = await writer.session.get(ScaffoldBalance, (writer.project.id, movement.scaffold_id))
+    if balance is None:
+        balance = ScaffoldBalance(project_id=writer.project.id, id=movement.scaffold_id)
     sign = 1 if movement.movement_type == "issue" else -1
     totals = Counter(balance.qty_by_item_id)
     for item_id, qty in get_quantities(movement).items():

@@ -228,6 +228,29 @@ def upgrade() -> None:
         "ix_inspections_target", "inspections", ["project_id", "target_id"], unique=False
     )
     op.create_table(
+        "inventory_items",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("size", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("unit", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("qty_on_hand", sa.BigInteger(), nullable=False),
+        sa.Column("counted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_movement_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_inventory_items_revision", "inventory_items", ["project_id", "revision"], unique=False
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("account_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -260,6 +283,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key"),
     )
     op.create_index(op.f("ix_media_files_project_id"), "media_files", ["project_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("parent_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("parent_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("author_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index("ix_messages_parent", "messages", ["project_id", "parent_id"], unique=False)
+    op.create_index("ix_messages_revision", "messages", ["project_id", "revision"], unique=False)
     op.create_table(
         "muster_points",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -652,6 +695,74 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "inventory_movements",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("movement_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("materials", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("scaffold_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("shortfall_item_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "scaffold_id"],
+            ["scaffolds.project_id", "scaffolds.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_inventory_movements_created_at",
+        "inventory_movements",
+        ["project_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_inventory_movements_revision",
+        "inventory_movements",
+        ["project_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "leases",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("scaffold_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=True),
+        sa.Column("minimum_days", sa.Integer(), nullable=False),
+        sa.Column("recipient_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("signature_uri", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("handover_note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("off_hire_note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("off_hired_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id", "scaffold_id"],
+            ["scaffolds.project_id", "scaffolds.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_leases_open_scaffold",
+        "leases",
+        ["project_id", "scaffold_id"],
+        unique=True,
+        postgresql_where=sa.text('"end" IS NULL'),
+    )
+    op.create_index("ix_leases_revision", "leases", ["project_id", "revision"], unique=False)
+    op.create_table(
         "muster_check_ins",
         sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -774,6 +885,30 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_requisitions_revision", "requisitions", ["project_id", "revision"], unique=False
+    )
+    op.create_table(
+        "scaffold_balances",
+        sa.Column("project_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_by", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("qty_by_item_id", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id", "id"],
+            ["scaffolds.project_id", "scaffolds.id"],
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+        ),
+        sa.PrimaryKeyConstraint("project_id", "id"),
+    )
+    op.create_index(
+        "ix_scaffold_balances_revision",
+        "scaffold_balances",
+        ["project_id", "revision"],
+        unique=False,
     )
     op.create_table(
         "tags",

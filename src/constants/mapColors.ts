@@ -15,5 +15,4 @@ export const MAP_COLORS = {
   brace: '#71839A',
   lowerDeck: 'rgba(226, 183, 116, 0.26)',
   topDeck: '#E2B774',
-  topDeckEdge: '#B98A45',
 } as const;

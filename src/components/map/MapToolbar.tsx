@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.floating,
   },
   right: { top: SPACING.md, right: SPACING.md, paddingVertical: 2 },
-  bottom: { bottom: SPACING.md, alignSelf: 'center', flexDirection: 'row', paddingHorizontal: 2 },
+  bottom: { bottom: SPACING.xxl, alignSelf: 'center', flexDirection: 'row', paddingHorizontal: 2 },
 });

@@ -16,6 +16,7 @@ import { createQuadtree } from '@/domain/map/quadtree';
 import { useRecords } from '@/hooks/useRecords';
 import type { RecordOf } from '@/types/api';
 
+import { BoundaryPath } from './BoundaryPath';
 import { AreaLabels, MapAnchor } from './MapAnchor';
 import { MapGestures } from './MapGestures';
 import { MapToolbar, type MapAction } from './MapToolbar';
@@ -91,14 +92,7 @@ export function SitePlan(props: Props): ReactElement {
       >
         <View accessible role="img" aria-label="Site plan" style={StyleSheet.absoluteFill}>
           <Svg {...viewport}>
-            <Path
-              d={frame.boundaryPath}
-              fill={MAP_COLORS.ground}
-              fillRule="evenodd"
-              stroke={MAP_COLORS.boundary}
-              strokeWidth={1.5}
-              strokeDasharray="7 5"
-            />
+            <BoundaryPath path={frame.boundaryPath} fill={MAP_COLORS.ground} />
             <Path
               d={frame.areasPath}
               fill={MAP_COLORS.area}

@@ -8,10 +8,10 @@ export interface MeasuredViewport {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-/** The size of the view that receives `onLayout`. Until then, a square as wide as the window. */
-export function useViewport(): MeasuredViewport {
-  const windowWidth = useWindowDimensions().width;
-  const [viewport, setViewport] = useState({ width: windowWidth, height: windowWidth });
+/** The size of the view that receives `onLayout`. Until then, it is as wide as the window. */
+export function useViewport(aspectRatio = 1): MeasuredViewport {
+  const { width } = useWindowDimensions();
+  const [viewport, setViewport] = useState({ width, height: width / aspectRatio });
   return {
     viewport,
     onLayout({ nativeEvent: { layout } }) {

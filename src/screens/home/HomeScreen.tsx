@@ -2,11 +2,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { OwnAttendanceLine } from '@/components/attendance/OwnAttendanceLine';
 import { ListCard } from '@/components/common/Card';
 import { DraftSection } from '@/components/common/DraftSection';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useRouter, useRouteTable } from '@/hooks/useRoutes';
@@ -14,6 +15,7 @@ import type { RouteName } from '@/navigation/types';
 
 import { BrandRule } from './components/BrandRule';
 import { HomeHeader } from './components/HomeHeader';
+import { HomeScene, SiteMapLink } from './components/HomeScene';
 import { QuickActions } from './components/QuickActions';
 
 const TILE_ROUTES: RouteName[] = [
@@ -31,9 +33,15 @@ const TILE_ROUTES: RouteName[] = [
 export function HomeScreen(): ReactElement {
   const { openRoute, canOpenRoute } = useRouter();
   const routes = useRouteTable();
+  const hasSiteMap = canOpenRoute('siteMap');
   return (
     <ScrollView style={styles.screen}>
       <HomeHeader />
+      {hasSiteMap && <HomeScene />}
+      <Row style={styles.sceneFooter}>
+        <OwnAttendanceLine />
+        {hasSiteMap && <SiteMapLink />}
+      </Row>
       <BrandRule />
       <Column gap="lg" style={styles.content}>
         <QuickActions />
@@ -59,6 +67,7 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: COLORS.background },
+  sceneFooter: { paddingHorizontal: SPACING.lg },
   content: { padding: SPACING.lg },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });

@@ -1,0 +1,103 @@
+/** The 3D map's data, indexed once for each version of the scaffolds and tags. */
+import type { RecordOf } from '@/types/api';
+
+import { sortBy } from '../collections';
+import { STATUS_SEVERITY, type ScaffoldStatus } from '../tagStatus';
+import { fitCamera, type Camera, type Orientation, type Viewport } from './camera';
+import {
+  clampValue,
+  getBounds,
+  getCorners,
+  listSiteAreas,
+  type Bounds,
+  type Ground,
+  type Point,
+  type SiteArea,
+} from './ground';
+import { createQuadtree, type QuadtreeNode } from './quadtree';
+
+export interface Tower extends Point {
+  id: string;
+  name: string;
+  area: string;
+  heightM: number;
+  lengthM: number;
+  widthM: number;
+  status: ScaffoldStatus;
+}
+
+export interface Scene {
+  rings: Point[][];
+  /** Each is drawn as a slab with a grid. */
+  areas: SiteArea[];
+  /** The towers of each node are in the order of `listTowers`, so its first has its worst status. */
+  index: QuadtreeNode<Tower>;
+  /** The largest dimension of any tower, which sets the culling margin. */
+  maxExtentM: number;
+}
+
+export const SCENE_ORIENTATION: Orientation = { bearing: -0.6, tilt: 1 };
+
+const OVERVIEW_INSETS = { top: 56, right: 24, bottom: 72, left: 24 };
+const FOCUSED_SPACING_PX = 96;
+const MIN_FOCUSED_SCALE = 2.5;
+const MAX_FOCUSED_SCALE = 9;
+
+/** Worst status first. */
+export function listTowers(
+  scaffolds: RecordOf<'scaffolds'>[],
+  ground: Ground,
+  getStatus: (scaffoldId: string) => ScaffoldStatus,
+): Tower[] {
+  const towers = scaffolds.map((scaffold) => {
+    const { id, name, area, heightM, lengthM, widthM } = scaffold;
+    const { x, y } = ground.toPoint(scaffold);
+    return { id, name, area, x, y, heightM, lengthM, widthM, status: getStatus(id) };
+  });
+  return sortBy(towers, (tower) => STATUS_SEVERITY[tower.status], 'descending');
+}
+
+export function getTowerExtentM({ heightM, lengthM, widthM }: Tower): number {
+  return Math.max(heightM, lengthM, widthM);
+}
+
+/** `towers` must be in the order of `listTowers`. */
+export function createScene(
+  towers: Tower[],
+  rings: Point[][],
+  areas = listSiteAreas(towers),
+): Scene {
+  const maxExtentM = towers.reduce((max, tower) => Math.max(max, getTowerExtentM(tower)), 0);
+  return { rings, areas, maxExtentM, index: createQuadtree(towers) };
+}
+
+/** Includes towers that were registered outside the boundary. */
+export function getSceneBounds({ rings, index }: Scene): Bounds {
+  return getBounds([...rings.flat(), ...index.items]);
+}
+
+/** Shows every tower of the scene, or the boundary if it has none. */
+export function getOverviewCamera(
+  scene: Scene,
+  orientation: Orientation,
+  viewport: Viewport,
+): Camera {
+  const { areas, index, rings } = scene;
+  const points = [...areas.flatMap(({ bounds }) => getCorners(bounds)), ...index.items];
+  const framedPoints = points.length > 0 ? points : rings.flat();
+  const camera = fitCamera(framedPoints, orientation, viewport, OVERVIEW_INSETS);
+  return { ...camera, scale: Math.min(camera.scale, MAX_FOCUSED_SCALE) };
+}
+
+/** Centres `tower`, close enough for the typical tower of its area to have a pin of its own. */
+export function getFocusedCamera(scene: Scene, tower: Tower, orientation: Orientation): Camera {
+  const area = scene.areas.find(({ name }) => name === tower.area);
+  const { minX, minY, maxX, maxY } = area?.bounds ?? getBounds([tower], 1);
+  const spacingM = Math.sqrt(((maxX - minX) * (maxY - minY)) / (area?.scaffoldCount ?? 1));
+  return {
+    bearing: orientation.bearing,
+    tilt: orientation.tilt,
+    center: { x: tower.x, y: tower.y },
+    scale: clampValue(FOCUSED_SPACING_PX / spacingM, MIN_FOCUSED_SCALE, MAX_FOCUSED_SCALE),
+  };
+}

@@ -26,6 +26,8 @@ interface Props<Item> {
   sections: ListSection<Item>[];
   renderItem(item: Item): ReactElement;
   loadState: LoadState;
+  /** Retries a failed load. By default, pulls the project. */
+  onRetry?(): void;
   empty: EmptyStateProps;
   /** Set while a search or filter is active; an empty list then offers to clear it. */
   onClearFilters?: (() => void) | false;
@@ -44,8 +46,9 @@ function flattenSections<Item extends { id: string }>(
   return entries;
 }
 
-function ListPlaceholder<Item>({ loadState, onClearFilters, empty }: Props<Item>): ReactElement {
-  if (loadState !== 'ready') return <LoadStateView state={loadState} />;
+function ListPlaceholder<Item>(props: Props<Item>): ReactElement {
+  const { loadState, onRetry, onClearFilters, empty } = props;
+  if (loadState !== 'ready') return <LoadStateView state={loadState} onRetry={onRetry} />;
   if (!onClearFilters) return <EmptyState {...empty} />;
   return (
     <EmptyState

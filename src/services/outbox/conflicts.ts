@@ -2,6 +2,7 @@
 import type { OutboxChange } from '@/stores/outboxStore';
 
 import { listReferences } from './createItem';
+import { getWriteDefinition } from './definitions';
 import { getItemRecordKey, type OutboxItem, type SendError } from './outboxItem';
 import type { Write } from './writeDefinition';
 
@@ -25,8 +26,10 @@ export function mergeIntoConflict(
 ): OutboxChange {
   const laterEdits = listLaterEdits(items, item);
   const edits = [item, ...laterEdits];
+  const latestEdit = laterEdits.at(-1) ?? item;
   const conflict: OutboxItem = {
-    ...(laterEdits.at(-1) ?? item),
+    ...latestEdit,
+    form: latestEdit.form && { ...latestEdit.form, base: item.form?.base ?? null },
     id: item.id,
     sequence: item.sequence,
     changedFields: [...new Set(edits.flatMap((edit) => edit.changedFields))],
@@ -40,6 +43,8 @@ export function mergeIntoConflict(
 /** Returns a write that sets the user's changed fields on the server's copy. */
 export function rebaseOnServerRecord(conflict: OutboxItem): Write {
   const serverRecord: Record<string, unknown> = conflict.serverRecord ?? {};
+  const { rebaseEdit } = getWriteDefinition(conflict.entity);
+  if (rebaseEdit) return rebaseEdit(conflict.payload, serverRecord, conflict.form?.base ?? null);
   const fields = Object.entries(conflict.payload).map(([name, localValue]) => [
     name,
     conflict.changedFields.includes(name) ? localValue : serverRecord[name],

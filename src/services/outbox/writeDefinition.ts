@@ -93,6 +93,15 @@ export interface WriteDefinition<Name extends WritableEntityName> {
     serverRecord: RecordOf<Name>,
     getRecords: RecordReader,
   ): { label: string; write: Write };
+  /**
+   * The write that reapplies an edit in Conflict, for an entity that merges inside a field. By
+   * default each changed field replaces the server's. `base` is the record as the form opened it.
+   */
+  rebaseEdit?(
+    payload: PayloadOf<Name>,
+    serverRecord: RecordOf<Name>,
+    base: RecordOf<Name> | null,
+  ): Write;
 }
 
 export type WriteDefinitions = { [Name in WritableEntityName]?: WriteDefinition<Name> };

@@ -56,3 +56,11 @@ export function listDueWorkPacks(workPacks: WorkPack[], today: string): WorkPack
 export function getWorkPackSearchText({ id, number, scope, buildType }: WorkPack): string {
   return `${id} wp${number} wp-${number} ${scope} ${buildType}`;
 }
+
+/** The standard build types, and `storedType` if the office has set another one. */
+export function listBuildTypeOptions(
+  storedType?: string | null,
+): { value: string; label: string }[] {
+  const buildTypes = new Set(storedType ? [...BUILD_TYPES, storedType] : BUILD_TYPES);
+  return Array.from(buildTypes, (buildType) => ({ value: buildType, label: buildType }));
+}

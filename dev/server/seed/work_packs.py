@@ -1,4 +1,6 @@
 from putlog.work_packs.models import WorkPack
+from seed.drawings import create_drawing_pdf
+from seed.people import PRIYA
 from seed.site import DemoSite
 
 BUILD_TYPES = ["Tower", "Birdcage", "Cantilever", "Hanging", "Independent", "Stair tower"]
@@ -20,6 +22,16 @@ WORK_PACKS = [
     (901, "Hydrotreater reactor stair tower", "build", "active"),
     (1203, "Compressor house crane rail survey", "build", "active"),
 ]
+# Reports default to the planned date, so the work packs that crews book against are planned today.
+PLANNED_TODAY = (62, 240, 901)
+# Bays and lifts of each drawing.
+DRAWINGS = {"WP-00062": (5, 4), "WP-00240": (3, 3)}
+
+
+def choose_day_offset(site: DemoSite, number: int, status: str) -> int:
+    if status == "complete":
+        return -20
+    return 0 if number in PLANNED_TODAY else site.random.randint(-2, 9)
 
 
 async def seed_work_packs(site: DemoSite) -> None:
@@ -34,9 +46,18 @@ async def seed_work_packs(site: DemoSite) -> None:
             scope=scope,
             build_type=site.random.choice(BUILD_TYPES),
             activity=activity,
-            planned_date=site.get_date(-20 if status == "complete" else site.random.randint(-2, 9)),
+            planned_date=site.get_date(choose_day_offset(site, number, status)),
             status=status,
+            drawing_keys=[site.create_media_key("pdf")] if f"WP-{number:05d}" in DRAWINGS else [],
+            created_by=PRIYA,
+            created_at=site.get_datetime(-61, 9),
         )
         for number, scope, activity, status in entries
     ]
     await site.writer.save_all(site.work_packs)
+    for work_pack in site.work_packs:
+        for key in work_pack.drawing_keys:
+            title = f"{work_pack.id}  {work_pack.scope}"
+            await site.attach_file(
+                work_pack, key, create_drawing_pdf(title, *DRAWINGS[work_pack.id])
+            )

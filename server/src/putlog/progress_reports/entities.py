@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, or_
 
 from putlog.errors import RuleError
+from putlog.inventory.models import InventoryItem
 from putlog.people.models import Person
 from putlog.people.permissions import Permission
 from putlog.progress_reports.models import ProgressReport
@@ -33,6 +34,7 @@ class ProgressReportEntity(WritableEntity[ProgressReport, ProgressReportWrite]):
         if existing:
             authorize_edit(context, existing)
         await context.list_referenced(Person, payload.user_ids)
+        await context.list_referenced(InventoryItem, [line.item_id for line in payload.materials])
         values = self.get_payload_values(payload)
         saved_at = context.correct_device_time(payload.device_time or context.now)
         sections = build_sections(values, existing, saved_at)

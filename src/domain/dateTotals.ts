@@ -1,0 +1,20 @@
+import type { DailyCount } from './charts';
+import { addDays, formatDate } from './time';
+
+export const PAST_WEEK_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
+export const NEXT_WEEK_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
+
+/** Sums the values on each date that is `dayOffsets` from `today`, rounded to a whole number. */
+export function sumByDate(
+  entries: { date: string | null; value: number }[],
+  today: string,
+  dayOffsets: number[],
+): DailyCount[] {
+  const totals = new Map<string | null, number>();
+  for (const { date, value } of entries) totals.set(date, (totals.get(date) ?? 0) + value);
+  return dayOffsets.map((offset) => {
+    const date = addDays(today, offset);
+    const value = Math.round(totals.get(date) ?? 0);
+    return { label: formatDate(date, 'ddd'), value, isHighlighted: offset === 0 };
+  });
+}

@@ -61,3 +61,14 @@ export function applyMovementToBalance(
   for (const { itemId, qty } of materials) totals[itemId] = (totals[itemId] ?? 0) + sign * qty;
   return Object.fromEntries(Object.entries(totals).filter(([, qty]) => qty !== 0));
 }
+
+/** The quantity of each item on all scaffolds. A negative balance counts as none. */
+export function sumIssuedByItem(balances: RecordOf<'scaffold-balances'>[]): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { qtyByItemId } of balances) {
+    for (const [itemId, qty] of Object.entries(qtyByItemId)) {
+      totals.set(itemId, (totals.get(itemId) ?? 0) + Math.max(0, qty));
+    }
+  }
+  return totals;
+}

@@ -6,6 +6,7 @@ import {
   buildThreads,
   findLastStoredMessage,
   getThreadId,
+  type Message,
   type ReadMarkers,
   type Thread,
   type ThreadParent,
@@ -44,11 +45,18 @@ export function useThreads(): Map<string, Thread> {
 
 /** A thread with no messages yet is empty, never absent. */
 export function useThread({ parentType, parentId }: ThreadParent): Thread {
-  const threads = useThreads();
+  const allMessages = useRecordMap('messages');
+  const markers = useReadMarkers();
+  const userId = useUser().id;
   return useMemo(() => {
     const id = getThreadId({ parentType, parentId });
-    return threads.get(id) ?? { id, parentType, parentId, messages: [], unreadCount: 0 };
-  }, [threads, parentType, parentId]);
+    const messages = new Map<string, Message>();
+    allMessages.forEach((message) => {
+      if (message.parentId === parentId) messages.set(message.id, message);
+    });
+    const thread = buildThreads(messages, markers, userId).get(id);
+    return thread ?? { id, parentType, parentId, messages: [], unreadCount: 0 };
+  }, [allMessages, markers, userId, parentType, parentId]);
 }
 
 export function useMarkThreadsRead(): (threads: Thread[]) => void {

@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
+import { InboxButton } from '@/components/messages/InboxButton';
 import { COLORS } from '@/constants/colors';
 import { SIZES, SPACING } from '@/constants/spacing';
 import { useRouter } from '@/hooks/useRoutes';
@@ -36,6 +37,7 @@ export function HomeHeader(): ReactElement {
       {canOpenRoute('search') && (
         <IconButton icon={Search} label="Search the project" onPress={() => openRoute('search')} />
       )}
+      {canOpenRoute('inbox') && <InboxButton />}
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { formatRequisitionCode } from '@/domain/requisitions';
 import { joinParts } from '@/domain/text';
 import type { ThreadParent } from '@/domain/threads';
 import { useRecordMap } from '@/hooks/useRecords';
@@ -24,7 +25,10 @@ export function useThreadTitles(): (parent: ThreadParent) => ThreadTitle {
       const requisition = requisitions.get(parentId);
       return {
         title: requisition?.purpose ?? 'Requisition',
-        subtitle: joinParts('Requisition', requisition?.workPackId),
+        subtitle: joinParts(
+          (requisition && formatRequisitionCode(requisition)) ?? 'Requisition',
+          requisition?.workPackId,
+        ),
       };
     },
     [scaffolds, requisitions],

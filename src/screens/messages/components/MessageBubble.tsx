@@ -47,7 +47,12 @@ export function MessageBubble({ message }: { message: BubbleMessage }): ReactEle
       </Row>
     </Column>
   );
-  return isFailed ? <Touchable onPress={() => openRoute('outbox')}>{content}</Touchable> : content;
+  if (!isFailed) return content;
+  return (
+    <Touchable aria-label={`${text}. Not sent. Open Outbox`} onPress={() => openRoute('outbox')}>
+      {content}
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -39,9 +39,20 @@ test('inventory, leases and threads', async ({ openPhone }) => {
   await phone.captureScreen('inventory/picker');
   await phone.pressButton(/^Done/);
   await phone.getInput('Ledger 5 ft').fill('32');
+  await phone.getButton('Add materials').scrollIntoViewIfNeeded();
   await phone.captureScreen('inventory/form');
   await phone.pressButton('Issue from the yard');
   await phone.captureScreen('inventory/item-waiting');
   await phone.pressButton(/^Issued · Heater H-1\s*Today/);
   await phone.captureScreen('inventory/movement');
+
+  await phone.openLink('leaseDetail/lease-2');
+  await phone.pressButton(/^Thread/);
+  await phone.captureScreen('messages/thread-empty');
+  await phone.setFault('refuseWrites');
+  await phone.setConnected(true);
+  await phone.getInput('Message').fill('Is the heater isolated?');
+  await phone.pressButton('Send');
+  await phone.getButton(/Not sent/).waitFor();
+  await phone.captureScreen('messages/thread-refused');
 });

@@ -2,7 +2,7 @@
 import type { RecordMap, RecordOf } from '@/types/api';
 
 import { sortBy } from './collections';
-import { MINUTE_MS } from './time';
+import { HOUR_MS, MINUTE_MS } from './time';
 
 export type Muster = RecordOf<'musters'>;
 export type MusterType = Muster['musterType'];
@@ -16,11 +16,13 @@ export const MUSTER_TYPE_LABELS: Record<MusterType, string> = {
   other: 'Other emergency',
 };
 
-export const MERGE_WINDOW_MS = 10 * MINUTE_MS;
+const MERGE_WINDOW_MS = 10 * MINUTE_MS;
 /** A start that is still unsent after this long must be confirmed again. */
 export const MAX_UNSENT_START_MS = 10 * MINUTE_MS;
 /** A check-in counts for a muster that starts up to this long after it. */
-export const EARLY_CHECK_IN_WINDOW_MS = 15 * MINUTE_MS;
+const EARLY_CHECK_IN_WINDOW_MS = 15 * MINUTE_MS;
+/** How long a check-in stays on screen while the phone knows of no muster. */
+const UNMATCHED_DISPLAY_MS = 2 * HOUR_MS;
 
 /** Whether the server has stored the record. */
 export function isStored({ revision }: { revision: number }): boolean {
@@ -48,7 +50,7 @@ export function resolveMusterId(musters: RecordMap<'musters'>, musterId: string)
 }
 
 /** Removes withdrawals, and the check-ins that their own authors withdrew. */
-export function omitWithdrawn(checkIns: CheckIn[]): CheckIn[] {
+function omitWithdrawn(checkIns: CheckIn[]): CheckIn[] {
   const withdrawnKeys = new Set(
     checkIns.flatMap(({ withdrawnCheckInId: id, createdBy }) => (id ? `${id}/${createdBy}` : [])),
   );
@@ -60,7 +62,7 @@ export function omitWithdrawn(checkIns: CheckIn[]): CheckIn[] {
 
 /**
  * Returns the check-ins for `muster`, with those that the server has yet to match to it by time.
- * With no muster, returns the check-ins that a muster starting at `nowMs` would count.
+ * With no muster, returns the recent check-ins that no muster counts yet.
  */
 export function listCheckIns(
   checkIns: CheckIn[],
@@ -68,12 +70,30 @@ export function listCheckIns(
   muster: Muster | undefined,
   nowMs: number,
 ): CheckIn[] {
-  const startMs = muster ? Date.parse(muster.calledAt) : nowMs;
-  const from = new Date(startMs - EARLY_CHECK_IN_WINDOW_MS).toISOString();
-  return omitWithdrawn(checkIns).filter((checkIn) => {
-    const { musterId, requestedMusterId, at } = checkIn;
+  const fromMs = muster
+    ? Date.parse(muster.calledAt) - EARLY_CHECK_IN_WINDOW_MS
+    : nowMs - UNMATCHED_DISPLAY_MS;
+  const from = new Date(fromMs).toISOString();
+  return omitWithdrawn(checkIns).filter(({ musterId, requestedMusterId, at }) => {
+    if (muster && !isStored(muster) && requestedMusterId === muster.id) return true;
     if (musterId) return resolveMusterId(musters, musterId) === muster?.id;
-    if (muster && requestedMusterId === muster.id) return true;
     return at >= from && (!muster?.endedAt || at <= muster.endedAt);
   });
+}
+
+export type CheckInStatus = 'unsent' | 'received' | 'counted';
+
+export function getCheckInStatus(checkIn: CheckIn): CheckInStatus {
+  if (!isStored(checkIn)) return 'unsent';
+  return checkIn.musterId ? 'counted' : 'received';
+}
+
+/** "Muster: gas release" */
+export function formatMusterTitle({ musterType }: Pick<Muster, 'musterType'>): string {
+  return `Muster: ${MUSTER_TYPE_LABELS[musterType].toLowerCase()}`;
+}
+
+/** Null while the muster is active. */
+export function getDurationMs({ calledAt, endedAt }: Muster): number | null {
+  return endedAt ? Date.parse(endedAt) - Date.parse(calledAt) : null;
 }

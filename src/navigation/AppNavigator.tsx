@@ -10,7 +10,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ModalHost } from '@/components/overlay/ModalHost';
 import { RouteTableContext } from '@/hooks/useRoutes';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useDevice, useRuntime } from '@/hooks/useRuntime';
+import { startMusterAlerts } from '@/runtime/musterAlerts';
+import { MusterBanner } from '@/screens/musters/components/MusterBanner';
 
 import { BottomBar } from './BottomBar';
 import type { Link } from './links';
@@ -41,9 +43,12 @@ interface Props {
 }
 
 export function AppNavigator({ pendingLink, onLinkOpened }: Props): ReactElement {
-  const { puller } = useRuntime();
+  const runtime = useRuntime();
+  const device = useDevice();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => startMusterAlerts(runtime, device), [runtime, device]);
 
   useEffect(() => {
     if (!isReady || !pendingLink) return;
@@ -57,10 +62,11 @@ export function AppNavigator({ pendingLink, onLinkOpened }: Props): ReactElement
         ref={navigationRef}
         documentTitle={{ enabled: false }}
         onReady={() => setIsReady(true)}
-        onStateChange={puller.pull}
+        onStateChange={runtime.puller.pull}
       >
         <ModalHost>
           <SyncBar />
+          <MusterBanner />
           <Tabs.Navigator
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <BottomBar {...props} />}

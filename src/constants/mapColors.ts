@@ -13,6 +13,7 @@ export const MAP_COLORS = {
   frontFrame: '#44566C',
   backFrame: '#93A3B8',
   brace: '#71839A',
-  lowerDeck: 'rgba(226, 183, 116, 0.26)',
+  lowerDeck: 'rgba(226, 183, 116, 0.2)',
   topDeck: '#E2B774',
+  unsafeTopDeck: '#EF6B63',
 } as const;

@@ -31,6 +31,7 @@ const NORTH_UP = { bearing: 0, tilt: 0 };
 const INSETS = { top: 20, right: 64, bottom: 20, left: 16 };
 const PAN_MARGIN_M = 200;
 const LOCATED_SCALE = 1.2;
+const MARKER_CLEARANCE = { x: 50, y: 34 };
 
 interface Props {
   /** The user's position. */
@@ -45,12 +46,19 @@ interface Props {
   onPlace?(position: LatLng): void;
 }
 
+function isUnderMarker(label: Point, marker: Point): boolean {
+  return (
+    Math.abs(label.x - marker.x) < MARKER_CLEARANCE.x &&
+    Math.abs(label.y - marker.y) < MARKER_CLEARANCE.y
+  );
+}
+
 function usePlan({ rings, toPoint }: Ground): Plan {
   const scaffolds = useRecords('scaffolds');
   return useMemo(() => {
     const footprints = scaffolds.map((scaffold) => {
       const { area, lengthM, widthM } = scaffold;
-      return { ...toPoint(scaffold), area, lengthM, widthM };
+      return { ...toPoint(scaffold), area, lengthM, widthM, extentM: Math.max(lengthM, widthM) };
     });
     return { rings, areas: listSiteAreas(footprints), footprints: createQuadtree(footprints) };
   }, [scaffolds, rings, toPoint]);
@@ -72,6 +80,11 @@ export function SitePlan(props: Props): ReactElement {
   const { toScreen, toGround } = createProjection(camera, viewport);
   const projectPosition = (position: LatLng): Point => toScreen(ground.toPoint(position));
   const destination = musterPoints.find(({ id }) => id === selectedPointId);
+
+  const markerPoints = [...musterPoints, ...(fix ? [fix] : [])].map(projectPosition);
+  const labels = frame.labels.filter(
+    (label) => !markerPoints.some((point) => isUnderMarker(label, point)),
+  );
 
   const actions: MapAction[] = [
     ...zoomActions,
@@ -110,7 +123,7 @@ export function SitePlan(props: Props): ReactElement {
             )}
           </Svg>
         </View>
-        <AreaLabels labels={frame.labels} />
+        <AreaLabels labels={labels} />
         {musterPoints.map((musterPoint) => (
           <MusterPointMarker
             key={musterPoint.id}

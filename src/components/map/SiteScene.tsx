@@ -15,7 +15,7 @@ import { AreaLabels } from './MapAnchor';
 import { ScenePin } from './ScenePin';
 
 const SLAB_THICKNESS_TRANSFORM = 'translate(0 4)';
-const STROKE_WIDTHS = { framed: 1.15, outline: 0.7 };
+const STROKE_WIDTHS = { framed: 1.05, outline: 0.7 };
 
 function TowerLayer({ paths, weight }: { paths: TowerPaths; weight: number }): ReactElement {
   return (
@@ -23,6 +23,7 @@ function TowerLayer({ paths, weight }: { paths: TowerPaths; weight: number }): R
       <Path d={paths.backFrames} stroke={MAP_COLORS.backFrame} strokeWidth={weight * 0.75} />
       <Path d={paths.lowerDecks} fill={MAP_COLORS.lowerDeck} />
       <Path d={paths.topDecks} fill={MAP_COLORS.topDeck} />
+      <Path d={paths.unsafeTopDecks} fill={MAP_COLORS.unsafeTopDeck} />
       <Path d={paths.braces} stroke={MAP_COLORS.brace} strokeWidth={weight * 0.7} />
       <Path d={paths.frontFrames} stroke={MAP_COLORS.frontFrame} strokeWidth={weight} />
     </G>

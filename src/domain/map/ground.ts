@@ -82,8 +82,14 @@ export function getCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
   ];
 }
 
-export function hasOverlap(a: Bounds, b: Bounds): boolean {
-  return a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;
+/** Whether the rectangles overlap or are within `margin` of each other. */
+export function hasOverlap(a: Bounds, b: Bounds, margin = 0): boolean {
+  return (
+    a.minX < b.maxX + margin &&
+    b.minX < a.maxX + margin &&
+    a.minY < b.maxY + margin &&
+    b.minY < a.maxY + margin
+  );
 }
 
 export function clampValue(value: number, min: number, max: number): number {

@@ -1,10 +1,10 @@
 /** One frame of the 2D site plan, in screen coordinates. */
 import { createProjection, getVisibleBounds, type Camera, type Viewport } from './camera';
-import { getBounds, getCorners, hasOverlap, type Point, type SiteArea } from './ground';
-import { queryQuadtree, type QuadtreeNode } from './quadtree';
+import { getBounds, getCenter, getCorners, hasOverlap, type Point, type SiteArea } from './ground';
+import { queryQuadtree, type IndexedItem, type QuadtreeNode } from './quadtree';
 import { createPolygonPath, formatPoint } from './svgPath';
 
-export interface Footprint extends Point {
+export interface Footprint extends IndexedItem {
   lengthM: number;
   widthM: number;
 }
@@ -28,18 +28,18 @@ export interface PlanFrame {
 
 const MAX_FOOTPRINT_COUNT = 400;
 const MIN_FOOTPRINT_PX = 3;
-const CULL_MARGIN_M = 20;
 const LABEL_SIZE = { width: 72, height: 16 };
 
-/** Puts each area's name under its lowest edge, omitting names that would overlap. */
+/** Puts each area's name under its lowest edge or corner, omitting names that would overlap. */
 export function layoutAreaLabels(
   areas: SiteArea[],
   toScreen: (point: Point) => Point,
 ): AreaLabel[] {
   const labels: AreaLabel[] = [];
   for (const { name, bounds } of areas) {
-    const { minX, maxX, maxY: y } = getBounds(getCorners(bounds).map(toScreen));
-    const x = (minX + maxX) / 2;
+    const corners = getCorners(bounds).map(toScreen);
+    const y = getBounds(corners).maxY;
+    const { x } = getCenter(getBounds(corners.filter((corner) => corner.y > y - 1)));
     const isCovered = labels.some(
       (other) =>
         Math.abs(other.x - x) < LABEL_SIZE.width && Math.abs(other.y - y) < LABEL_SIZE.height,
@@ -52,10 +52,10 @@ export function layoutAreaLabels(
 export function computePlanFrame(plan: Plan, camera: Camera, viewport: Viewport): PlanFrame {
   const projection = createProjection(camera, viewport);
   const { toScreen } = projection;
-  const visibleBounds = getVisibleBounds(projection, viewport, CULL_MARGIN_M * camera.scale);
+  const visibleBounds = getVisibleBounds(projection, viewport);
   const nodes = queryQuadtree(
     plan.footprints,
-    (bounds) => hasOverlap(bounds, visibleBounds),
+    ({ bounds, maxExtentM }) => hasOverlap(bounds, visibleBounds, maxExtentM),
     MAX_FOOTPRINT_COUNT,
   );
   let footprintsPath = '';

@@ -7,10 +7,10 @@ import {
   type Projection,
   type Viewport,
 } from './camera';
-import { clampValue, getCenter, type Bounds, type Point } from './ground';
+import { clampValue, getCenter, type Point } from './ground';
 import { clusterPins, PIN_SIZE, type Pin } from './pins';
 import { layoutAreaLabels, type AreaLabel } from './planFrame';
-import { queryQuadtree } from './quadtree';
+import { queryQuadtree, type QuadtreeNode } from './quadtree';
 import type { Scene, Tower } from './scene';
 import { createSlabPaths, type SlabPaths } from './slabPaths';
 import { createPolygonPath } from './svgPath';
@@ -43,7 +43,7 @@ export const MAX_TOWER_COUNT = 160;
 const MAX_FRAMED_TOWER_COUNT = 64;
 const MIN_FRAMED_SCALE = 3;
 const MAX_LAYER_COUNT = 6;
-const MAGNIFICATION = 2.4;
+const MAGNIFICATION = 2;
 const MIN_TOWER_SCALE = 1.2;
 const TRUE_SIZE_SCALE = 7;
 
@@ -52,16 +52,17 @@ export function getTowerScale(scale: number): number {
   return Math.max(scale, clampValue(scale * MAGNIFICATION, MIN_TOWER_SCALE, TRUE_SIZE_SCALE));
 }
 
-/** Returns a test of whether a tower of up to `extentPx` that stands in `bounds` can be seen. */
+/** Returns a test of whether any tower of a node can be seen. */
 function createVisibilityTest(
   { toScreen, east, north }: Projection,
   viewport: Viewport,
-  extentPx: number,
-): (bounds: Bounds) => boolean {
-  const margin = extentPx / 2 + PIN_SIZE.width / 2;
-  // A tower rises up the screen, so one that stands below the viewport can reach into it.
-  const bottom = viewport.height + margin + extentPx;
-  return (bounds) => {
+  towerScale: number,
+): (node: QuadtreeNode<Tower>) => boolean {
+  return ({ bounds, maxExtentM }) => {
+    const extentPx = maxExtentM * towerScale;
+    const margin = (extentPx + PIN_SIZE.width) / 2;
+    // A tower rises up the screen, so one that stands below the viewport can reach into it.
+    const bottom = viewport.height + margin + extentPx;
     const { x, y } = toScreen(getCenter(bounds));
     const halfWidthM = (bounds.maxX - bounds.minX) / 2;
     const halfDepthM = (bounds.maxY - bounds.minY) / 2;
@@ -97,7 +98,7 @@ export function computeSceneFrame(
   const projection = createProjection(camera, viewport);
   const towerProjection = createProjection({ ...camera, scale: towerScale }, viewport);
   const { toScreen } = projection;
-  const isVisible = createVisibilityTest(projection, viewport, scene.maxExtentM * towerScale);
+  const isVisible = createVisibilityTest(projection, viewport, towerScale);
 
   function createPin(tower: Tower, base: Point, group: Tower[]): Pin {
     const topY = base.y - (tower.heightM + GUARDRAIL_HEIGHT_M) * towerProjection.rise;

@@ -1,4 +1,5 @@
 /** SVG path data for framed towers. Repeated shapes are relative, so each is formatted once. */
+import { getStatusColour } from '../tagStatus';
 import type { Projection } from './camera';
 import { clampValue, type Point } from './ground';
 import type { Tower } from './scene';
@@ -10,6 +11,8 @@ export interface TowerPaths {
   backFrames: string;
   lowerDecks: string;
   topDecks: string;
+  /** Marks towers that must not be used, even those whose pin is merged into a cluster. */
+  unsafeTopDecks: string;
   braces: string;
   frontFrames: string;
 }
@@ -95,8 +98,9 @@ function appendTower(
     paths.backFrames += move + backLedgers;
     paths.frontFrames += move + frontLedgers;
     if (lift < liftCount) paths.lowerDecks += move + deck;
-    else paths.topDecks += move + deck;
   }
+  const isUnsafe = getStatusColour(tower.status) === 'red';
+  paths[isUnsafe ? 'unsafeTopDecks' : 'topDecks'] += moveToHeight(deckPx) + deck;
 
   const longBayCount = isFramed ? countBays(tower.lengthM) : 1;
   const shortBayCount = isFramed ? countBays(tower.widthM) : 1;
@@ -129,6 +133,7 @@ export function createTowerPaths(
     backFrames: '',
     lowerDecks: '',
     topDecks: '',
+    unsafeTopDecks: '',
     braces: '',
     frontFrames: '',
   };

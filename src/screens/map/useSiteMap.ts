@@ -6,6 +6,7 @@ import type { Viewport } from '@/domain/map/camera';
 import {
   createScene,
   getFocusedCamera,
+  getOpeningCamera,
   getOverviewCamera,
   getSceneBounds,
   SCENE_ORIENTATION,
@@ -19,7 +20,7 @@ export interface SiteMapState extends CameraControl {
   scene: Scene;
   colourFilter: TagColour | null;
   selectedTower: Tower | undefined;
-  /** Also frames the towers that pass the filter. */
+  /** Also shows the whole site. */
   setColourFilter(colour: TagColour | null): void;
   /** Also centres the tower, and clears a filter that hides it. */
   selectTower(tower: Tower): void;
@@ -49,12 +50,11 @@ export function useSiteMap(
     () => towers.find(({ id }) => id === selectedId),
     [towers, selectedId],
   );
-  const [openingCamera] = useState(() => {
-    const tower = selectedTower ?? towers[0];
-    return tower
-      ? getFocusedCamera(scene, tower, SCENE_ORIENTATION)
-      : getOverviewCamera(scene, SCENE_ORIENTATION, viewport);
-  });
+  const [openingCamera] = useState(() =>
+    selectedTower
+      ? getFocusedCamera(scene, selectedTower, SCENE_ORIENTATION)
+      : getOpeningCamera(scene, viewport),
+  );
   const control = useCamera(openingCamera, bounds);
   const showOverview = (): void =>
     control.updateCamera((camera) => getOverviewCamera(fullScene, camera, viewport));

@@ -46,7 +46,7 @@ export function HomeScene(): ReactElement {
         <View style={styles.caption}>
           {unsafeCount > 0 && (
             <AppText variant="caption" color={COLORS.danger}>
-              {formatNumber(unsafeCount)} not to be used
+              Do not use: {formatNumber(unsafeCount)}
             </AppText>
           )}
           <AppText variant="caption">

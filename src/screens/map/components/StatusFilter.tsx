@@ -46,7 +46,7 @@ export function StatusFilter({ towers, value, onChange }: Props): ReactElement {
             style={[styles.filter, isSelected && styles.selected]}
           >
             <Row gap="xs">
-              <IconTile icon={STATUS_APPEARANCES[colour].icon} tone={colour} isSolid size={24} />
+              <IconTile icon={STATUS_APPEARANCES[colour].icon} tone={colour} isSolid size={28} />
               <AppText variant="header" color={textColor} maxFontSizeMultiplier={1.1}>
                 {count}
               </AppText>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/common/Card';
@@ -7,7 +7,12 @@ import { RecordLoader } from '@/components/common/RecordLoader';
 import { SendStateNotice } from '@/components/common/SendState';
 import { Row } from '@/components/common/Stack';
 import { FormScreen } from '@/components/form/FormScreen';
-import { SECTION_KEYS, type ProgressReport, type SectionKey } from '@/domain/progressReports';
+import {
+  isSectionEqual,
+  SECTION_KEYS,
+  type ProgressReport,
+  type SectionKey,
+} from '@/domain/progressReports';
 import { joinParts } from '@/domain/text';
 import { formatDate } from '@/domain/time';
 import type { RouteProps } from '@/navigation/types';
@@ -21,20 +26,35 @@ import { useReportForm } from './useReportForm';
 
 type Props = RouteProps<'progressReport'>;
 
-/** Spoken materials come first, so that they show without scrolling. A new report then asks for its details. */
+/** Spoken materials come first, so that they show without scrolling. */
 function listParts(isNew: boolean, hasSpokenMaterials: boolean): (SectionKey | 'details')[] {
   const details = 'details' as const;
   const parts = isNew ? [details, ...SECTION_KEYS] : [...SECTION_KEYS, details];
   return hasSpokenMaterials ? ['materials', ...parts.filter((key) => key !== 'materials')] : parts;
 }
 
-function ReportFormView(
-  props: Props & { report?: ProgressReport; isOriginalLocked?: boolean },
-): ReactElement {
-  const { params, report } = props;
+interface ViewProps extends Props {
+  report?: ProgressReport;
+  /** A report that the user cannot add to. Their unsent changes to it become a new report. */
+  lockedReport?: ProgressReport;
+  /** Called when the report changes under an untouched form, which must then reopen. */
+  onStale?(): void;
+}
+
+function ReportFormView({ params, report, lockedReport, onStale }: ViewProps): ReactElement {
   const reportForm = useReportForm(report, params.initialValues);
   const { form, saveReport, fileReport } = reportForm;
-  const isOriginalLocked = props.isOriginalLocked === true && !form.isSubmitting;
+  const [openedReport] = useState(report);
+  const isUntouched = form.saveState === 'unchanged' && !params.initialValues;
+  const isStale =
+    report &&
+    openedReport &&
+    SECTION_KEYS.some((key) => !isSectionEqual(key, report, openedReport));
+  useEffect(() => {
+    if (isUntouched && isStale) onStale?.();
+  }, [isUntouched, isStale, onStale]);
+  if (lockedReport && isUntouched) return <ProgressReportDetail report={lockedReport} />;
+
   return (
     <FormScreen
       form={form}
@@ -54,13 +74,13 @@ function ReportFormView(
             isFlexible
             label="Save progress"
             isLoading={form.isSubmitting}
-            isDisabled={report && form.saveState === 'unchanged' && !params.initialValues}
+            isDisabled={report && isUntouched}
             onPress={saveReport}
           />
         </Row>
       }
     >
-      {isOriginalLocked && (
+      {lockedReport && !form.isSubmitting && (
         <Notice
           title="The original report is locked"
           message="This saves as a new report. Remove whatever the original already holds, so that nothing is counted twice."
@@ -84,16 +104,16 @@ function ReportFormView(
   );
 }
 
-/** A draft outlives its report: if someone files the report first, the draft becomes a new one. */
 function ExistingReport({ params, report }: Props & { report: ProgressReport }): ReactElement {
   const canAdd = useCanAddToReport(report);
-  const [hasForm] = useState(canAdd || params.draftId !== undefined);
-  if (!hasForm) return <ProgressReportDetail report={report} />;
+  const [formKey, setFormKey] = useState(0);
   return (
     <ReportFormView
+      key={formKey}
       params={params}
       report={canAdd ? report : undefined}
-      isOriginalLocked={!canAdd}
+      lockedReport={canAdd ? undefined : report}
+      onStale={() => setFormKey(formKey + 1)}
     />
   );
 }

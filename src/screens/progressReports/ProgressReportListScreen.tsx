@@ -98,7 +98,7 @@ export function ProgressReportListScreen({ params }: RouteProps<'progressReports
               ]}
             />
             <ListControls>
-              <BarChart title="Hours booked by day" bars={bars} />
+              {query === '' && <BarChart title="Hours booked by day" bars={bars} />}
               <SearchInput
                 placeholder="Work pack, name or work"
                 value={query}

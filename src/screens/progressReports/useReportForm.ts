@@ -3,7 +3,6 @@ import { useRef } from 'react';
 
 import { useModals } from '@/components/overlay/ModalHost';
 import { showErrorToast } from '@/components/overlay/toasts';
-import { applyEdits } from '@/domain/edits';
 import type { InitialValues } from '@/domain/forms';
 import {
   EMPTY_CONTENT,
@@ -71,7 +70,7 @@ export function useReportForm(
       if (target) return [createUpdate('progress-reports', target, mergeContent(target, fields))];
       const payload = { ...fields, status };
       if (!report || !base) return [{ entity: 'progress-reports', id: recordId, payload }];
-      return [createUpdate('progress-reports', base, applyEdits(report, base, payload))];
+      return [createUpdate('progress-reports', base, payload)];
     },
     onSubmitted(_, { recordId }) {
       const { status, target } = submission.current;

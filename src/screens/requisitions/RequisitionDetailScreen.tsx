@@ -1,4 +1,3 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
@@ -39,7 +38,7 @@ import { useDateFormats, useToday } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
 import { RequisitionActions } from './components/RequisitionActions';
-import { STATUS_STYLES } from './components/RequisitionRow';
+import { OVERDUE_STYLE, STATUS_STYLES } from './components/RequisitionRow';
 
 function describeChange({ status }: Partial<Requisition>): string {
   return status ? REQUISITION_STATUS_LABELS[status] : 'Edited';
@@ -57,8 +56,7 @@ function StatusNotices({ requisition }: { requisition: Requisition }): ReactElem
     <>
       {dueDate && isOverdue(requisition, today) && (
         <Notice
-          tone="red"
-          icon={ClockAlert}
+          {...OVERDUE_STYLE}
           title={`Overdue by ${formatCount(countDaysBetween(dueDate, today), 'day')}`}
         />
       )}

@@ -50,6 +50,7 @@ function RequisitionForm({ requisition, initialValues = {} }: Props): ReactEleme
   const scaffolds = useRecordMap('scaffolds');
   const tags = useRecordMap('tags');
   const { getScaffoldTags } = useTagStatuses();
+  const isRaisedFromTag = initialValues.tagCode !== undefined;
   const isLocked = requisition !== undefined && !canEditRequisition(requisition, viewer);
 
   /** A scaffold brings all its tags, and its work pack if it has one. */
@@ -102,6 +103,7 @@ function RequisitionForm({ requisition, initialValues = {} }: Props): ReactEleme
           message="It is closed, or only a supervisor can change it. Use its thread or raise a new one."
         />
       )}
+      {isRaisedFromTag && <ScopeTagsField control={control} />}
       <Card>
         <ChoiceField
           control={control}
@@ -140,7 +142,7 @@ function RequisitionForm({ requisition, initialValues = {} }: Props): ReactEleme
           clearLabel="No work pack"
         />
       </Card>
-      <ScopeTagsField control={control} />
+      {!isRaisedFromTag && <ScopeTagsField control={control} />}
       <Card>
         <DateTimeField control={control} name="dueDate" label="Due date" mode="date" />
         <ChoiceField

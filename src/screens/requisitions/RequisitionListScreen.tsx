@@ -90,7 +90,12 @@ export function RequisitionListScreen({ params }: RouteProps<'requisitions'>): R
               ]}
             />
             <ListControls>
-              <BarChart title="Due by day" bars={sumByDate(dueEntries, today, NEXT_WEEK_OFFSETS)} />
+              {query === '' && (
+                <BarChart
+                  title="Due by day"
+                  bars={sumByDate(dueEntries, today, NEXT_WEEK_OFFSETS)}
+                />
+              )}
               <SearchInput
                 placeholder="Number, purpose or scaffold"
                 value={query}

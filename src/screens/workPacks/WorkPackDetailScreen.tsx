@@ -14,7 +14,6 @@ import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
 import { Row } from '@/components/common/Stack';
 import { SummaryMetrics } from '@/components/common/SummaryMetrics';
-import { ThreadLink } from '@/components/messages/ThreadLink';
 import { ScaffoldRow } from '@/components/tags/ScaffoldRow';
 import { TagRow } from '@/components/tags/TagRow';
 import { sortBy, sumBy } from '@/domain/collections';
@@ -34,6 +33,7 @@ import { MaterialRow } from '../progressReports/components/MaterialRow';
 import { ReportRow } from '../progressReports/components/ReportRow';
 import { RequisitionRow } from '../requisitions/components/RequisitionRow';
 import { DrawingsSection } from './components/Drawings';
+import { ThreadsSection } from './components/ThreadsSection';
 import { WorkPackStatusBadge } from './components/WorkPackRow';
 import { useWorkPackRecords } from './useWorkPackRecords';
 
@@ -97,10 +97,6 @@ function WorkPackDetail({ workPack }: { workPack: WorkPack }): ReactElement {
   }, [allScaffolds, id]);
   const tags = scaffolds.flatMap((scaffold) => getScaffoldTags(scaffold.id)).filter(isActive);
   const materials = addMaterialLines(reports.flatMap((report) => report.materials));
-  const threads = [
-    ...requisitions.map((r) => ({ id: r.id, title: r.purpose, type: 'requisition' as const })),
-    ...scaffolds.map((s) => ({ id: s.id, title: s.name, type: 'scaffold' as const })),
-  ];
   const hasActions = canOpenRoute('requisition') || canOpenRoute('progressReport');
 
   return (
@@ -167,13 +163,7 @@ function WorkPackDetail({ workPack }: { workPack: WorkPack }): ReactElement {
         items={requisitions}
         renderItem={(requisition) => <RequisitionRow requisition={requisition} />}
       />
-      <PagedSection
-        title="Threads"
-        items={canReadMessages ? threads : []}
-        renderItem={(thread) => (
-          <ThreadLink parentType={thread.type} parentId={thread.id} title={thread.title} />
-        )}
-      />
+      {canReadMessages && <ThreadsSection requisitions={requisitions} scaffolds={scaffolds} />}
       <HistorySection entity="work-packs" record={workPack} describeChange={describeChange} />
     </Screen>
   );

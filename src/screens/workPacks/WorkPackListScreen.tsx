@@ -84,7 +84,12 @@ export function WorkPackListScreen({ params }: RouteProps<'workPacks'>): ReactEl
               ]}
             />
             <ListControls>
-              <BarChart title="Due by day" bars={sumByDate(dueEntries, today, NEXT_WEEK_OFFSETS)} />
+              {query === '' && (
+                <BarChart
+                  title="Due by day"
+                  bars={sumByDate(dueEntries, today, NEXT_WEEK_OFFSETS)}
+                />
+              )}
               <SearchInput placeholder="Number or scope" value={query} onChange={setQuery} />
               <ChipSelector options={FILTERS} value={filter} onChange={setFilter} />
             </ListControls>

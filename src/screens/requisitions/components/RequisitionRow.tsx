@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
@@ -32,31 +32,26 @@ export const STATUS_STYLES: Record<Requisition['status'], { tone: Tone; icon: Lu
   complete: { tone: 'green', icon: CircleCheck },
 };
 
+export const OVERDUE_STYLE = { tone: 'red', icon: CalendarX } as const;
+
 export function RequisitionRow({ requisition }: { requisition: Requisition }): ReactElement {
   const { id, purpose, status, dueDate, priority, location } = requisition;
   const { openRoute } = useRouter();
   const { formatDate } = useDateFormats();
   const scaffold = useRecord('scaffolds', requisition.scaffoldId);
   const isLate = isOverdue(requisition, useToday());
-  const isOpen = isOpenRequisition(requisition);
-  const { tone, icon } = STATUS_STYLES[status];
+  const { tone } = STATUS_STYLES[status];
   const statusLabel = REQUISITION_STATUS_LABELS[status];
+  const timing = joinParts(
+    priority === 'urgent' && 'Urgent',
+    isLate ? statusLabel : dueDate && `Due: ${formatDate(dueDate)}`,
+  );
+  const reference = joinParts(formatRequisitionCode(requisition), scaffold?.name ?? location);
   return (
     <ListRow
       title={purpose}
-      subtitle={joinParts(
-        isOpen && priority === 'urgent' && 'Urgent',
-        isLate ? statusLabel : isOpen && dueDate && `Due ${formatDate(dueDate)}`,
-        formatRequisitionCode(requisition),
-        scaffold?.name ?? location,
-      )}
-      leading={
-        isLate ? (
-          <IconTile icon={ClockAlert} tone="red" isSolid />
-        ) : (
-          <IconTile icon={icon} tone={tone} />
-        )
-      }
+      subtitle={[isOpenRequisition(requisition) && timing, reference].filter(Boolean).join('\n')}
+      leading={<IconTile {...(isLate ? OVERDUE_STYLE : STATUS_STYLES[status])} />}
       trailing={
         <SendStateBadge entity="requisitions" id={id}>
           {isLate ? (

@@ -5,11 +5,12 @@ import {
   describeCrewHours,
   isOpenReport,
 } from '@/domain/progressReports';
+import { rebaseReport } from '@/domain/reportRebase';
 import { formatCount, joinParts } from '@/domain/text';
 import { formatDate, formatDuration, MINUTE_MS } from '@/domain/time';
 import { ACTIVITY_LABELS } from '@/domain/workPacks';
 
-import type { WriteDefinitions } from '../writeDefinition';
+import { createUpdate, type WriteDefinitions } from '../writeDefinition';
 
 export const progressReportWrites: WriteDefinitions = {
   'progress-reports': {
@@ -29,6 +30,8 @@ export const progressReportWrites: WriteDefinitions = {
     }),
     getReferences: ({ workPackId }) => [{ entity: 'work-packs', id: workPackId }],
     getMediaKeys: ({ photoKeys }) => photoKeys,
+    rebaseEdit: (payload, serverRecord, base) =>
+      createUpdate('progress-reports', serverRecord, rebaseReport(payload, serverRecord, base)),
     describeFields(payload, getRecords) {
       const { delays, delayMinutes } = payload;
       const author = getRecords('people').get(payload.fieldCopyAuthorId);

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
+import { MicrophoneButton } from '@/screens/voice/MicrophoneButton';
 
 import { TABS, type Tab } from './tabs';
 
@@ -44,6 +45,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.slice(0, 2).map(renderTab)}
+      <MicrophoneButton />
       {TABS.slice(2).map(renderTab)}
     </View>
   );

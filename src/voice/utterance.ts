@@ -1,0 +1,53 @@
+/** A transcript after normalisation and value finding, as the later stages read it. */
+import { createTerm, type Term } from './intents/phrases';
+import { normalizeTranscript } from './normalize/normalize';
+import type { Span, Token } from './normalize/tokenize';
+import type { ProjectIndex } from './projectIndex';
+import { findValues } from './values/findValues';
+import { scanTokens, type Mentions } from './values/mentions';
+import { createWordSet } from './vocabulary/lists';
+
+/** Later text is not searched for commands or values, which bounds the time of a parse. */
+const MAX_ANALYSED_LENGTH = 600;
+const ARTICLES = createWordSet('the a an');
+const OPAQUE_KINDS = createWordSet('person scaffold asset workPack tag');
+/** Still matched inside a value: "3 damaged ledgers", "harness inspection number 22". */
+const EMBEDDED_WORDS = createWordSet(`inspection check damaged bent broken cracked busted split
+  defective rotten smashed crushed returned`);
+
+export interface Utterance extends Mentions {
+  transcript: string;
+  tokens: Token[];
+  /** The tokens without articles, with one term for each value. */
+  terms: Term[];
+}
+
+function createTerms(tokens: Token[], mentions: Mentions): Term[] {
+  const createValueTerm = (kind: string, { start, end }: Span): Term => {
+    const words = tokens.slice(start, end).map(({ text }) => text);
+    return { forms: [`@${kind}`, ...words.filter((word) => EMBEDDED_WORDS.has(word))], start, end };
+  };
+  const valueTerms = [
+    ...mentions.records
+      .filter(({ kind, isPartial }) => OPAQUE_KINDS.has(kind) && !isPartial)
+      .map((mention) => createValueTerm(mention.kind, mention)),
+    ...mentions.dates.map((mention) => createValueTerm('date', mention)),
+    ...mentions.times.map((mention) => createValueTerm('time', mention)),
+    ...mentions.materials.map((mention) => createValueTerm('material', mention)),
+    ...mentions.lengths.map((mention) => createValueTerm('length', mention)),
+  ];
+  const termsByStart = new Map(valueTerms.map((term) => [term.start, term]));
+  return scanTokens(tokens, (index) => {
+    const token = tokens[index];
+    return (
+      termsByStart.get(index) ??
+      (token && !ARTICLES.has(token.text) ? createTerm(token, index) : undefined)
+    );
+  });
+}
+
+export function analyseTranscript(transcript: string, index: ProjectIndex): Utterance {
+  const tokens = normalizeTranscript(transcript.slice(0, MAX_ANALYSED_LENGTH));
+  const mentions = findValues(tokens, index);
+  return { ...mentions, transcript, tokens, terms: createTerms(tokens, mentions) };
+}

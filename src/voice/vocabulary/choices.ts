@@ -1,0 +1,50 @@
+/** The phrases that choose each value of a field, in the notation of `concepts.ts`. */
+
+export const COLOURS = { red: 'red, out of service', yellow: 'yellow, amber', green: 'green' };
+
+export const MUSTER_TYPES = {
+  drill:
+    'fire|gas|weather|evacuation|muster|h2s|emergency? muster? drill, practice, exercise, test, training',
+  fire: 'fire, smoke, flames, explosion',
+  gas: 'gas, h2s, vapour, vapor, toxic, fumes',
+  weather:
+    'weather, lightning, storm, thunderstorm, tornado, wind, blizzard, hurricane, cyclone, hail',
+  other: 'type|reason is? other, muster other, other muster|emergency|reason|type',
+};
+
+export const ACTIVITIES = {
+  build:
+    'build, built, erect, erection, put|throw|threw|thrown|went it|that? up, construct, assemble',
+  modify:
+    'modify, modified, modification, mod, adapt, adaption, adaptation, alter, alteration, add * lift, extend, extension',
+  dismantle: `dismantle, strike, struck, strip, tear|tore|torn|take|took|taken|pull|come|knock it|that|@scaffold? down, teardown
+    demo, demolish, demolition, wreck, removal of * scaffold, remove scaffold|@scaffold`,
+};
+
+export const WORK_TYPES = {
+  ...ACTIVITIES,
+  build: `${ACTIVITIES.build}, for|need|request new scaffold`,
+  other: 'type|work|purpose is? other, other work|type',
+};
+
+export const WORK_PACK_STATUSES = {
+  active:
+    'active, activate, reactivate, resume, reopen, restart, unhold, off hold, release, in progress, back on $',
+  on_hold: 'on? hold, pause, suspend, freeze, park',
+  complete: 'complete, finish, done, close, wrapped',
+};
+
+export const TAG_STATUSES = {
+  dismantled: `as|to|is|been|was|got|now|it|its|status|mark|@tag|@scaffold dismantled|struck|stripped|demolished|demoed|gone
+    as|is|been|was|got|now|it|@tag|@scaffold torn|taken|pulled|came|come down, @tag|@scaffold|scaffold|as is? down $, ^ dismantled`,
+};
+
+export const MOVEMENT_TYPES = {
+  receive: `receive, receipt, delivery, delivered, arrived, came|come|got in, book|check|take|took in, unload, offload, goods in, dropped off
+    book|check @material ** in, turned|showed up, from supplier, got ** @material in $`,
+  issue: `issue, send|sent|book|sign|check|give|gave|hand|ship|load|going|went out, dispatch, send|sent|deliver|give|ship|allocate|take|transfer|move @material ** to @scaffold
+    book|sign|check|send|sent|load @material ** out, draw|drew|pull ** from yard|stock|store, out to @scaffold`,
+  return: `return, returned, send|sent|bring|brought|take|took|put|going|came|come|coming|went|book|hand|ship ** back, back to|in|into yard|stock|store, backload, @material to yard`,
+  damage: `damage, damaged, bent, broken, cracked, write|wrote|written * off, writeoff, scrap, busted, defective, split, condemn, quarantine, rotten, smashed, crushed, unserviceable`,
+  count: `count, stocktake, stocktaking, tally, recount, on hand, in stock, stock check|level, have|got|are @material ** in yard`,
+};

@@ -22,7 +22,7 @@ export interface Span {
   end: number;
 }
 
-const LETTERS = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u024f\\u0300-\\u036f\\u0400-\\u04ff\\u1e00-\\u1eff';
+const LETTERS = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u024f\\u0400-\\u04ff\\u1e00-\\u1eff';
 const TOKEN_PATTERN = new RegExp(
   [
     '\\d{1,2}:\\d\\d',

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/common/AppText';
-import { Touchable } from '@/components/common/Touchable';
 import { STATUS_APPEARANCES } from '@/components/tags/statusAppearance';
 import { COLORS } from '@/constants/colors';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/spacing';
@@ -61,20 +61,28 @@ export function ScenePin({ pin, isSelected, onPress }: Props): ReactElement {
     : `${name}, ${heightM} m, ${instruction}`;
   return (
     <MapAnchor point={pin} edge="bottom">
-      <Touchable aria-label={label} hitSlop={HIT_SLOP} onPress={onPress} style={styles.pin}>
+      {/* The gesture library's Pressable, so that a pan that starts on the pin cancels the press. */}
+      <Pressable
+        role="button"
+        aria-label={label}
+        hitSlop={HIT_SLOP}
+        onPress={onPress}
+        style={({ pressed }) => [styles.pin, pressed && styles.pressed]}
+      >
         <PinBody
           status={status}
           text={isCluster ? `×${formatNumber(pin.count)}` : `${heightM} m`}
           isCluster={isCluster}
           isSelected={isSelected}
         />
-      </Touchable>
+      </Pressable>
     </MapAnchor>
   );
 }
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center' },
+  pressed: { opacity: 0.6 },
   body: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -47,7 +47,7 @@ export function ScaffoldCard({ tower, onClose }: Props): ReactElement {
         </Row>
       </Column>
       {tags.map((tag) => (
-        <TagRow key={tag.id} tag={tag} detail={tag.entryPoint} />
+        <TagRow key={tag.id} tag={tag} detail="" />
       ))}
       {tags.length === 0 && (
         <ListRow

@@ -39,7 +39,7 @@ test('inventory, leases and threads', async ({ openPhone }) => {
   await phone.captureScreen('inventory/picker');
   await phone.pressButton(/^Done/);
   await phone.getInput('Ledger 5 ft').fill('32');
-  await phone.getButton('Add materials').scrollIntoViewIfNeeded();
+  await phone.getInput('Note').scrollIntoViewIfNeeded();
   await phone.captureScreen('inventory/form');
   await phone.pressButton('Issue from the yard');
   await phone.captureScreen('inventory/item-waiting');

@@ -81,8 +81,9 @@ function matchRule(rule: CompiledRule, evidence: Evidence): IntentMatch[] {
       .sort((a, b) => a.start - b.start)
       .slice(0, 1),
   );
+  const namesRecord = phrases.some(({ name }) => /^@(?!person|date|period)/.test(name));
   const score =
-    rule.score <= WEAK_SCORE && holds('remark')
+    rule.score <= WEAK_SCORE && holds('remark') && !namesRecord
       ? Math.min(rule.score, MATCH_SCORE - 1)
       : rule.score;
   const start = Math.min(...phrases.map((phrase) => phrase.start));

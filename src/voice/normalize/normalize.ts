@@ -1,6 +1,12 @@
 /** Stage 1: one spelling for each word, no fillers, and numbers as values. */
 import { createWordSet } from '../vocabulary/lists';
-import { COMPOUNDS, CORRECTION_PHRASES, FILLERS, SPELLINGS } from '../vocabulary/words';
+import {
+  COMPOUNDS,
+  CORRECTION_PHRASES,
+  FILLERS,
+  NOT_CORRECTIONS,
+  SPELLINGS,
+} from '../vocabulary/words';
 import { continuesCode, mergeNumbers } from './numbers';
 import { getSingular, getText, tokenize, type Token } from './tokenize';
 
@@ -54,6 +60,7 @@ function respell(words: string[], run: Token[]): Token[] | undefined {
 }
 
 function markCorrection(words: string[], run: Token[]): Token[] | undefined {
+  if (NOT_CORRECTIONS.includes(words.join(' '))) return run;
   if (!CORRECTIONS.has(words.join(' '))) return undefined;
   return run.map((token) => ({ ...token, isCorrection: true }));
 }

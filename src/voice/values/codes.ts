@@ -1,6 +1,7 @@
 /** Work pack ids and tag codes, which are spoken as their last number. */
 import { continuesCode } from '../normalize/numbers';
 import { getText, isClauseBreak, type Token } from '../normalize/tokenize';
+import { isCommandWord } from '../vocabulary/commandWords';
 import { createWordSet } from '../vocabulary/lists';
 import { FUNCTION_WORDS, UNITS } from '../vocabulary/words';
 import { addToIndex, scanTokens, type RecordMention } from './mentions';
@@ -18,6 +19,8 @@ const CODE_WORDS = {
     hints: createWordSet('tags inspect reinspect inspecting downgrade tack tab tang'),
   },
 };
+/** A smaller number with no "tag" before it is more likely a count. */
+const MIN_BARE_TAG_NUMBER = 100;
 const NUMBER_LABELS = createWordSet('number no num id code dash workpack');
 const REPEAT_COUNTS = new Map([
   ['double', 2],
@@ -64,6 +67,28 @@ export function followsQuantity(tokens: Token[], index: number): boolean {
   return !FUNCTION_WORDS.has(text) && isPlural(getText(tokens, index + 1));
 }
 
+/** Reads a number that comes before its noun: "the 62 work pack". */
+function readLeadingNumber(
+  tokens: Token[],
+  start: number,
+  nouns: ReadonlySet<string>,
+  index: CodeIndex,
+): Omit<RecordMention, 'kind'> | undefined {
+  const [reading] = readDigitRuns(tokens, start);
+  if (!reading || continuesCode(tokens, start) || isClauseBreak(tokens, reading.end))
+    return undefined;
+  const hasOwnNumber =
+    /^(\d|number$|[a-z]{1,2}$)/.test(getText(tokens, reading.end + 1)) &&
+    !FUNCTION_WORDS.has(getText(tokens, reading.end + 1));
+  const followsName =
+    start > 0 &&
+    (getText(tokens, start - 1).length === 1 || !isCommandWord(getText(tokens, start - 1)));
+  if (!nouns.has(getText(tokens, reading.end)) || hasOwnNumber || followsName || reading.value < 10)
+    return undefined;
+  const ids = index.codesByNumber.get(reading.value);
+  return ids && { ids, start, end: reading.end };
+}
+
 export function findCodes(
   tokens: Token[],
   kind: 'workPack' | 'tag',
@@ -72,6 +97,8 @@ export function findCodes(
   const { nouns, hints } = CODE_WORDS[kind];
   return scanTokens(tokens, (start) => {
     const word = getText(tokens, start);
+    const leading = readLeadingNumber(tokens, start, nouns, index);
+    if (leading) return { kind, ...leading };
     const hasIntroduction = nouns.has(word) || hints.has(word);
     let position = hasIntroduction ? start + 1 : start;
     while (hasIntroduction && NUMBER_LABELS.has(getText(tokens, position))) position += 1;
@@ -96,5 +123,19 @@ export function findCodes(
       start: kind === 'tag' && hasIntroduction ? start + 1 : start,
       end: (reading ?? longest).end,
     };
+  });
+}
+
+/** Finds tags that were spoken as a number alone. Call it after counts and times are claimed. */
+export function findBareTags(tokens: Token[], index: CodeIndex): RecordMention[] {
+  return scanTokens(tokens, (start) => {
+    const [reading] = readDigitRuns(tokens, start);
+    if (!reading || reading.value < MIN_BARE_TAG_NUMBER || continuesCode(tokens, start))
+      return undefined;
+    const previous = getText(tokens, start - 1);
+    const isIntroduced = start === 0 || (isCommandWord(previous) && previous.length > 1);
+    const ids = index.codesByNumber.get(reading.value);
+    const isTag = ids && isIntroduced && !followsQuantity(tokens, reading.end);
+    return isTag ? { kind: 'tag', ids, start, end: reading.end } : undefined;
   });
 }

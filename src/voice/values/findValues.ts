@@ -1,7 +1,7 @@
 /** Stage 2: every value in the transcript. The most certain finders claim their tokens first. */
 import type { Span, Token } from '../normalize/tokenize';
 import type { ProjectIndex } from '../projectIndex';
-import { findCodes } from './codes';
+import { findBareTags, findCodes } from './codes';
 import { findDates } from './dates';
 import { findMaterials } from './materials';
 import {
@@ -54,6 +54,7 @@ export function findValues(allTokens: Token[], index: ProjectIndex): Mentions {
   const materials = claim(findMaterials(tokens, index.items));
   const times = claim(findTimes(tokens));
   const lengths = claim(findLengths(tokens));
+  records.push(...claim(findBareTags(tokens, index.tags)));
   records.push(
     ...findKind('scaffold'),
     ...findKind('asset'),

@@ -177,7 +177,7 @@ export function findNames(tokens: Token[], kind: NameKind, index: NameIndex): Re
     if (!name) return undefined;
     const { key, ids, end } = name;
     if (/^\d+$/.test(key)) {
-      const isLabelled = /^(point|scaffold)$/.test(previous?.text ?? '');
+      const isLabelled = previous?.text === (kind === 'musterPoint' ? 'point' : kind);
       return isLabelled && !continuesCode(tokens, end) ? { kind, ids, start, end } : undefined;
     }
     if (/^\d/.test(key) && !index.idsByName.has(key)) return undefined;

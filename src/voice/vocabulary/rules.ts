@@ -105,12 +105,14 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [3, 'inspect|tag'],
   ],
   ppeInspection: [
+    [5, '@ppe short|show'],
     [10, 'inspect @ppe'],
     [9, 'formalInspect ppe|@partialPpe'],
     [6, 'inspect ppe|@partialPpe'],
     [2, 'inspect|ppe|@ppe'],
   ],
   vehicleInspection: [
+    [5, '@vehicle short|show'],
     [10, 'inspect|briefing @vehicle'],
     [9, 'formalInspect|vehicleCheck vehicle|@partialVehicle'],
     [9.5, 'briefing vehicle inspect'],
@@ -119,6 +121,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, 'inspect|vehicle|@vehicle'],
   ],
   equipmentInspection: [
+    [5, '@equipment short|show'],
     [10, 'inspect|briefing @equipment'],
     [8.5, 'formalInspect equipment|@partialEquipment'],
     [6, 'inspect equipment|@partialEquipment'],
@@ -131,6 +134,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, 'scaffold'],
   ],
   tagIssue: [
+    [5, '@scaffold tag short !@tag'],
     [11, 'issueTag !@tag'],
     [2, 'tag|@scaffold'],
   ],
@@ -157,7 +161,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, 'workPack'],
   ],
   progressReport: [
-    [6, 'progress short|create'],
+    [7, 'progressReport'],
     [11, 'progress @workPack|@material|@date|@time|@person|worked|create'],
     [9, 'used|worked @material'],
     [9, 'worked @workPack|@buildType|@time'],
@@ -167,12 +171,14 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [3, '@material|worked|progress'],
   ],
   leaseStart: [
+    [7, 'onHire create'],
     [10, 'onHire @scaffold|@partialScaffold|@date|scaffold'],
     [6, 'onHire'],
     [5, 'lease @scaffold'],
     [3, 'lease'],
   ],
   leaseEnd: [
+    [7.5, 'offHire create|short'],
     [10.5, 'offHire @scaffold|@partialScaffold|@date|scaffold'],
     [6, 'offHire'],
     [3, 'lease'],

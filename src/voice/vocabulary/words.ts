@@ -9,7 +9,8 @@ export const COMPOUNDS = createWordSet(`flha flra jsa jha jsea tra swms lmra pow
   tbt hse srl mewp ewp h2s 3d am pm oclock toolbox tailgate tailboard timesheet timecard workpack
   workpackage prestart preshift pretrip preuse preop prejob pretask reinspect reinspection reassess
   reopen reactivate retag redo rollcall headcount walkaround forklift telehandler stocktake outbox
-  sitemap birdcage handrail scafftag offhire onhire homepage barcode everyone everybody`);
+  sitemap birdcage handrail scafftag offhire onhire homepage barcode everyone everybody
+  nightshift dayshift`);
 
 /** On each line, the spelling that the parser uses, then those that recognisers write. */
 export const SPELLINGS = createSynonymMap(`
@@ -65,6 +66,10 @@ export const SPELLINGS = createSynonymMap(`
 
 export const CORRECTION_PHRASES = splitEntries(`no, nope, nah, sorry, wait, actually, rather, oops
   correction, i mean, i meant, make that, make it, scratch that, my bad, hang on, hold on, should be`);
+
+/** These hold a correction phrase and are not one. */
+export const NOT_CORRECTIONS = splitEntries(`no need, no one, no point, no more, no longer, no way
+  wait for, wait till, wait until, rather than, rather not, make it to`);
 
 /** Words that carry no value and cannot be a name. */
 export const FUNCTION_WORDS = createWordSet(`a an the and or but so then also plus too of to for on

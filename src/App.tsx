@@ -7,14 +7,23 @@ import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ToastHost } from '@/components/overlay/toasts';
 import { COLORS } from '@/constants/colors';
 import type { DeviceServices } from '@/device/types';
+import { AutoSignOutContext } from '@/hooks/useAutoSignOut';
 import { DeviceContext, RuntimeContext } from '@/hooks/useRuntime';
 import { SessionGate } from '@/navigation/SessionGate';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import { startRuntime } from '@/runtime/startRuntime';
 import { LaunchScreen } from '@/screens/auth/LaunchScreen';
 import type { ApiClient } from '@/services/api/apiClient';
+import { createAutoSignOutService } from '@/services/attendance/autoSignOutService';
 
-function RuntimeGate({ runtime }: { runtime: Runtime }): ReactElement {
+function RuntimeGate({
+  runtime,
+  device,
+}: {
+  runtime: Runtime;
+  device: DeviceServices;
+}): ReactElement {
+  const [autoSignOut] = useState(() => createAutoSignOutService(runtime, device));
   const [state, setState] = useState<'starting' | 'running' | 'failed'>('starting');
   const [attemptCount, setAttemptCount] = useState(0);
 
@@ -31,7 +40,15 @@ function RuntimeGate({ runtime }: { runtime: Runtime }): ReactElement {
       );
   }, [runtime, attemptCount]);
 
-  if (state === 'running') return <SessionGate />;
+  useEffect(() => (state === 'running' ? autoSignOut.start() : undefined), [state, autoSignOut]);
+
+  if (state === 'running') {
+    return (
+      <AutoSignOutContext value={autoSignOut}>
+        <SessionGate />
+      </AutoSignOutContext>
+    );
+  }
   const retryStart = (): void => setAttemptCount(attemptCount + 1);
   return <LaunchScreen onRetry={state === 'failed' ? retryStart : undefined} />;
 }
@@ -52,7 +69,7 @@ export function App({ device, apiClient }: Props): ReactElement {
             {/* Edge-to-edge Android does not resize the window, so both platforms use padding. */}
             <KeyboardAvoidingView behavior="padding" style={styles.root}>
               <ErrorBoundary>
-                <RuntimeGate runtime={runtime} />
+                <RuntimeGate runtime={runtime} device={device} />
               </ErrorBoundary>
             </KeyboardAvoidingView>
           </RuntimeContext>

@@ -1,8 +1,9 @@
 /** Who is on site, and for how long. Everything here derives from append-only records. */
 import type { RecordOf } from '@/types/api';
 
+import type { DailyCount } from './charts';
 import { groupBy, sortBy, sumBy } from './collections';
-import { addDays, formatDate, getLocalDate, getTimestamp, HOUR_MS } from './time';
+import { addDays, DAY_MS, formatDate, getLocalDate, getTimestamp, HOUR_MS } from './time';
 
 export type AttendanceRecord = RecordOf<'attendance-records'>;
 export type AttendanceType = AttendanceRecord['type'];
@@ -39,6 +40,29 @@ export function getOpenSignIns(records: Iterable<AttendanceRecord>): Map<string,
 
 export function isSignOutForgotten(signIn: AttendanceRecord, nowMs: number): boolean {
   return nowMs - Date.parse(signIn.at) > MAX_SHIFT_MS;
+}
+
+export type AttendanceFlag = 'notFit' | 'forgotten' | 'outside';
+
+/** What a supervisor should know about a person's latest record, most urgent first. */
+export function listAttendanceFlags(latest: AttendanceRecord, nowMs: number): AttendanceFlag[] {
+  const isOnSite = latest.type === 'in';
+  const isRecent = isOnSite || nowMs - Date.parse(latest.at) < DAY_MS;
+  const flags: AttendanceFlag[] = [];
+  if (isRecent && latest.fitForWork === false) flags.push('notFit');
+  if (isOnSite && isSignOutForgotten(latest, nowMs)) flags.push('forgotten');
+  if (isOnSite && latest.insideBoundary === false) flags.push('outside');
+  return flags;
+}
+
+/** Whether a record of `type` is the person's next step. A forgotten sign-out allows either. */
+export function isNextStep(
+  type: AttendanceType,
+  latest: AttendanceRecord | undefined,
+  nowMs: number,
+): boolean {
+  if (latest?.type !== 'in') return type === 'in';
+  return type === 'out' || isSignOutForgotten(latest, nowMs);
 }
 
 /** One stay on site. */
@@ -110,7 +134,7 @@ export function countPeopleByDay(
   records: Iterable<AttendanceRecord>,
   today: string,
   timeZone: string,
-): { date: string; label: string; value: number }[] {
+): DailyCount[] {
   const days = [0, -1, -2, -3, -4, -5, -6].map((offset) => {
     const date = addDays(today, offset);
     return { date, start: getTimestamp(date, '00:00', timeZone), userIds: new Set<string>() };
@@ -120,5 +144,9 @@ export function countPeopleByDay(
   }
   return days
     .reverse()
-    .map(({ date, userIds }) => ({ date, label: formatDate(date, 'ddd'), value: userIds.size }));
+    .map(({ date, userIds }) => ({
+      label: formatDate(date, 'ddd'),
+      value: userIds.size,
+      isHighlighted: date === today,
+    }));
 }

@@ -38,3 +38,13 @@ export function useRecordTimeFormat(): (at: string) => string {
   const todayLabel = formatDate(useToday());
   return (at) => (formatDay(at) === todayLabel ? formatTime(at) : formatDateTime(at));
 }
+
+/** Returns a function that words a latest record, such as "On site since 06:52". */
+export function usePresenceFormat(): (latest: AttendanceRecord | undefined) => string {
+  const formatRecordTime = useRecordTimeFormat();
+  return (latest) => {
+    if (!latest) return 'Not signed in';
+    const time = formatRecordTime(latest.at);
+    return latest.type === 'in' ? `On site since ${time}` : `Signed out ${time}`;
+  };
+}

@@ -9,6 +9,7 @@ from putlog.attendance.boundary import is_inside_boundary
 from putlog.attendance.models import AttendanceRecord
 from putlog.attendance.schemas import AttendanceRecordRead, AttendanceRecordWrite
 from putlog.errors import RuleError
+from putlog.musters.expected import record_attendance_change
 from putlog.people.models import Person
 from putlog.people.permissions import Permission
 from putlog.records.entity import AnyEntity, ColumnValues, WritableEntity, WriteContext
@@ -82,6 +83,11 @@ class AttendanceRecordEntity(WritableEntity[AttendanceRecord, AttendanceRecordWr
             "inside_boundary": inside_boundary,
             "recorded_by": context.member.user_id,
         }
+
+    async def apply_effects(
+        self, context: WriteContext, payload: AttendanceRecordWrite, record: AttendanceRecord
+    ) -> None:
+        await record_attendance_change(context, record)
 
     def get_media_keys(self, payload: AttendanceRecordWrite) -> list[str]:
         return [payload.signature_uri] if payload.signature_uri else []

@@ -1,6 +1,7 @@
 import { isInsideBoundary } from '@/domain/boundary';
+import { getActiveMuster } from '@/domain/musters';
 
-import type { WriteDefinitions } from '../writeDefinition';
+import { PRIORITY, type WriteDefinitions } from '../writeDefinition';
 
 const TITLES = { in: 'Site sign-in', out: 'Site sign-out' };
 
@@ -16,6 +17,8 @@ export const attendanceWrites: WriteDefinitions = {
         lat === null || lng === null ? null : isInsideBoundary(project.boundary, { lat, lng }),
       recordedBy: origin.userId,
     }),
+    getPriority: (_, getRecords) =>
+      getActiveMuster(getRecords('musters').values()) ? PRIORITY.attendance : PRIORITY.normal,
     getMediaKeys: ({ signatureUri }) => (signatureUri ? [signatureUri] : []),
   },
 };

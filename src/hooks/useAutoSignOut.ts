@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import type { AutoSignOutService } from '@/services/attendance/autoSignOutService';
+
+import { useRequiredContext } from './useRuntime';
+
+export const AutoSignOutContext = createContext<AutoSignOutService | null>(null);
+
+export function useAutoSignOut(): AutoSignOutService {
+  return useRequiredContext(AutoSignOutContext, 'AutoSignOutContext');
+}

@@ -10,11 +10,11 @@ import type { DeviceServices } from '@/device/types';
 import { AutoSignOutContext } from '@/hooks/useAutoSignOut';
 import { DeviceContext, RuntimeContext } from '@/hooks/useRuntime';
 import { SessionGate } from '@/navigation/SessionGate';
+import { createAutoSignOutService } from '@/runtime/autoSignOutService';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import { startRuntime } from '@/runtime/startRuntime';
 import { LaunchScreen } from '@/screens/auth/LaunchScreen';
 import type { ApiClient } from '@/services/api/apiClient';
-import { createAutoSignOutService } from '@/services/attendance/autoSignOutService';
 
 function RuntimeGate({
   runtime,

@@ -142,11 +142,9 @@ export function countPeopleByDay(
   for (const { type, at, userId } of records) {
     if (type === 'in') days.find(({ start }) => at >= start)?.userIds.add(userId);
   }
-  return days
-    .reverse()
-    .map(({ date, userIds }) => ({
-      label: formatDate(date, 'ddd'),
-      value: userIds.size,
-      isHighlighted: date === today,
-    }));
+  return days.reverse().map(({ date, userIds }) => ({
+    label: formatDate(date, 'ddd'),
+    value: userIds.size,
+    isHighlighted: date === today,
+  }));
 }

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { AutoSignOutService } from '@/services/attendance/autoSignOutService';
+import type { AutoSignOutService } from '@/runtime/autoSignOutService';
 
 import { useRequiredContext } from './useRuntime';
 

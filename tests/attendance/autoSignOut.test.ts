@@ -1,6 +1,6 @@
 import type { AttendanceRecord } from '@/domain/attendance';
 import { MINUTE_MS } from '@/domain/time';
-import { createAutoSignOutService } from '@/services/attendance/autoSignOutService';
+import { createAutoSignOutService } from '@/runtime/autoSignOutService';
 import type { RecordOf } from '@/types/api';
 
 import { FAKE_PROJECT } from '../../dev/fakes/fakeAccounts';

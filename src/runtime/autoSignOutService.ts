@@ -6,11 +6,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceServices, Unsubscribe } from '@/device/types';
 import type { AttendanceRecord } from '@/domain/attendance';
-import type { Runtime } from '@/runtime/createRuntime';
 import { coalesceCalls } from '@/services/concurrency';
 import { selectOpenSignIn } from '@/stores/attendanceSelectors';
 import { getActivePermissions, getActiveProject } from '@/stores/sessionStore';
 
+import type { Runtime } from './createRuntime';
 import { loadExitState, watchForExit } from './exitWatcher';
 
 export type AutoSignOutStatus = 'off' | 'watching' | 'denied' | 'failed';

@@ -7,12 +7,12 @@ import type { AttendanceRecord } from '@/domain/attendance';
 import { applyReading, type ExitState } from '@/domain/autoSignOut';
 import { getActiveMuster } from '@/domain/musters';
 import { formatTime } from '@/domain/time';
-import type { Runtime } from '@/runtime/createRuntime';
+import { createAttendanceWrite } from '@/services/attendance/createAttendanceWrite';
 import { setRepeatingTimer } from '@/services/concurrency';
 import { getActiveProject } from '@/stores/sessionStore';
 import type { Project } from '@/types/api';
 
-import { createAttendanceWrite } from './createAttendanceWrite';
+import type { Runtime } from './createRuntime';
 
 const STORAGE_KEY = 'autoSignOut';
 /** A stationary phone may report nothing, so the confirming reading is also polled for. */

@@ -5,6 +5,7 @@ import type { Span, Token } from './normalize/tokenize';
 import type { ProjectIndex } from './projectIndex';
 import { findValues } from './values/findValues';
 import { scanTokens, type Mentions } from './values/mentions';
+import { CONDITION_WORDS } from './vocabulary/components';
 import { createWordSet } from './vocabulary/lists';
 
 /** Later text is not searched for commands or values, which bounds the time of a parse. */
@@ -12,8 +13,7 @@ const MAX_ANALYSED_LENGTH = 600;
 const ARTICLES = createWordSet('the a an');
 const OPAQUE_KINDS = createWordSet('person scaffold asset workPack tag');
 /** Still matched inside a value: "3 damaged ledgers", "harness inspection number 22". */
-const EMBEDDED_WORDS = createWordSet(`inspection check damaged bent broken cracked busted split
-  defective rotten smashed crushed returned`);
+const EMBEDDED_WORDS = new Set(['inspection', 'check', ...CONDITION_WORDS]);
 
 export interface Utterance extends Mentions {
   transcript: string;

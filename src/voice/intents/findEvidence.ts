@@ -43,6 +43,11 @@ export function findEvidence(utterance: Utterance, span: Span, index: ProjectInd
     ),
     ...utterance.times.map((mention) => createMatch('@time', mention)),
     ...utterance.materials.map((mention) => createMatch('@material', mention)),
+    ...utterance.materials
+      .filter(
+        ({ lines, start }) => lines.length > 0 && utterance.tokens[start]?.value !== undefined,
+      )
+      .map((mention) => createMatch('@countedStock', mention)),
     ...utterance.lengths.map((mention) => createMatch('@length', mention)),
   ];
   const evidence: Evidence = groupBy(

@@ -1,8 +1,13 @@
 /** Matches the phrase notation of `vocabulary/concepts.ts` against a transcript. */
+import { distance } from 'fastest-levenshtein';
+
 import { getSingular, type Span, type Token } from '../normalize/tokenize';
 import { addToIndex } from '../values/mentions';
+import { isCommandWord } from '../vocabulary/commandWords';
 import { splitEntries } from '../vocabulary/lists';
+import { KEY_WORDS } from '../vocabulary/words';
 
+const MIN_MISSPELLING_LENGTH = 6;
 const MAX_GAP_LENGTH = 4;
 const MAX_LONG_GAP_LENGTH = 24;
 
@@ -34,6 +39,9 @@ export function createTerm(token: Token, index: number): Term {
   const forms = [text, getSingular(text)];
   const stem = /^(.{3,})(?:ing|ed)$/.exec(text)?.[1];
   if (stem) forms.push(stem, `${stem}e`, stem.replace(/(.)\1$/, '$1'));
+  if (text.length >= MIN_MISSPELLING_LENGTH && !isCommandWord(text)) {
+    forms.push(...KEY_WORDS.filter((word) => distance(word, text) === 1));
+  }
   if (token.value !== undefined) forms.push('@number');
   return { forms: [...new Set(forms)], start: index, end: index + 1 };
 }

@@ -1,7 +1,7 @@
 /** Groups counts, sizes and item names into one phrase for each material line. */
 import { NUMBER_HOMOPHONES } from '../normalize/numbers';
 import { getText, isClauseBreak, type Span, type Token } from '../normalize/tokenize';
-import { LINE_BREAK_WORDS } from '../vocabulary/components';
+import { CONDITION_WORDS, LINE_BREAK_WORDS } from '../vocabulary/components';
 import { readItemName, type ItemIndex, type ItemName } from './items';
 import { CLAIMED_TEXT, scanTokens } from './mentions';
 import { getSizeKey, readSize, type Size } from './sizes';
@@ -93,12 +93,16 @@ function groupElements(tokens: Token[], elements: MaterialPhrase[]): MaterialPhr
 /** "A swing gate" is one, and "for casters" is four. */
 function addImpliedCount(tokens: Token[], phrase: MaterialPhrase): MaterialPhrase {
   if (phrase.count !== undefined || !phrase.name) return phrase;
-  const previous = getText(tokens, phrase.start - 1);
+  const hasAdjective =
+    /^(a|an)$/.test(getText(tokens, phrase.start - 2)) &&
+    CONDITION_WORDS.has(getText(tokens, phrase.start - 1));
+  const start = phrase.start - (hasAdjective ? 2 : 1);
+  const previous = getText(tokens, start);
   const isPlural = getText(tokens, phrase.name.end - 1).endsWith('s');
-  const isAdjective = /^(tower|scaffold)$/.test(getText(tokens, phrase.end));
-  const article = /^(a|an|another)$/.test(previous) && !isAdjective ? 1 : undefined;
+  const describesScaffold = /^(tower|scaffold)$/.test(getText(tokens, phrase.end));
+  const article = /^(a|an|another)$/.test(previous) && !describesScaffold ? 1 : undefined;
   const count = isPlural ? NUMBER_HOMOPHONES.get(previous) : article;
-  return count ? { ...phrase, count, start: phrase.start - 1 } : phrase;
+  return count ? { ...phrase, count, start } : phrase;
 }
 
 /** A phrase after "no" or "sorry" replaces the parts that it restates. */

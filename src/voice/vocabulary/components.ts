@@ -39,3 +39,8 @@ export const COMPONENT_WORD_SYNONYMS = createSynonymMap(`
 /** Words that end a material line: a count before one does not belong to an item after it. */
 export const LINE_BREAK_WORDS = createWordSet(`and plus to till for on with from at in used using we
   then am pm oclock day days hour hours men guys people high tall`);
+
+/** May come between a count and its item: "3 damaged ledgers". */
+export const CONDITION_WORDS =
+  createWordSet(`damaged bent broken cracked busted split defective rotten
+  smashed crushed rusty buckled faulty returned new extra spare`);

@@ -27,7 +27,10 @@ const GENERAL_CONCEPTS = {
   retraction: `never mind $, nevermind $, forget|cancel|scratch|ignore|scrap it|that $, actually|wait no|dont $, no dont $, not yet|now $`,
   remark: `was, were, hate, love, reckon, boring, joke, waste, useless, rubbish, stupid, pain, funny, remember, hope, wish
     his|her|your, wife|missus|kids|kid|son|daughter|brother|mum|mom|dad|girlfriend|husband|dog
-    pub|beer|hockey|football|footy|movie|pizza|coffee|weekend|holiday|vacation|apartment|house|bank|netflix|facebook|hotel|flight`,
+    pub|beer|hockey|football|footy|movie|pizza|coffee|weekend|holiday|vacation|apartment|house|bank|netflix|facebook|hotel|flight
+    good|great|slow|much|no progress`,
+  errand: `pass|hand|grab|throw|chuck|toss|bring|get|give|fetch|lend|send me|us|him|up|down, grab, pass, fetch, need, want, where, can|could you hand|bring|get, buy, bought`,
+  idiom: `take 5 minutes|mins|guys|boys|lads|everyone, let|lets take 5 $, take|taking 5 for|and coffee|smoke|lunch|grab|have`,
   inspect: `inspect, inspection, reinspect, reinspection, check, recheck, checklist, preuse, preshift, preop, examine, examination
     once over, look|go over, look * over, audit, walk down, recertify, walkaround, pretrip, test
     do weekly|daily|monthly, weekly|daily|monthly on|for, have|take look at, walk, look at @asset, visual, go through, checkup, renew`,
@@ -47,13 +50,17 @@ const ATTENDANCE_CONCEPTS = {
   crewIn: `${CLOCK} back? in|on my|our|whole|all|these|those|rest|night|day? of? my|whole|shift? ${PEOPLE}
     ${FIRM_CLOCK}|book ** ${PEOPLE} back? in|on|into|onto, check|log * ${PEOPLE} back? in, ${PEOPLE} * ${FIRM_CLOCK} in|on
     ${FIRM_CLOCK} in|on ** @person, mark * ${PEOPLE} as? present|arrived, mark|put * ${PEOPLE} as? on site, ${PEOPLE} is|are|has|have? arrived|here ** ${CLOCK} * in|on
-    ${PEOPLE} * on clock, ${PEOPLE} * booked|checked|logged in|on, book|check|log in|on ** @person, group|bulk sign|clock in|on`,
+    ${PEOPLE} * on clock, ${PEOPLE} * booked|checked|logged in|on, book|check|log in|on ** @person, group|bulk sign|clock in|on
+    ${FIRM_CLOCK}|book|check|log them|us|em all|both in|on, ${FIRM_CLOCK}|book em in|on`,
   crewOut: `${CLOCK} back? out|off my|our|whole|all|these|those|rest|night|day? of? my|whole|shift? ${PEOPLE}
     ${FIRM_CLOCK}|book ** ${PEOPLE} back? out|off, check|log * ${PEOPLE} back? out|off, ${PEOPLE} * ${FIRM_CLOCK} out|off
     ${FIRM_CLOCK} out|off ** @person, mark * ${PEOPLE} as? off site, knock * ${PEOPLE} off
-    ${PEOPLE} * off clock, ${PEOPLE} * booked|checked|logged out|off, book|log out|off ** @person, group|bulk sign|clock out|off`,
+    ${PEOPLE} * off clock, ${PEOPLE} * booked|checked|logged out|off, book|log out|off ** @person, group|bulk sign|clock out|off
+    ${FIRM_CLOCK}|book|check|log them|us|em all|both out|off, ${FIRM_CLOCK}|book em out|off`,
   clockSelf: `${CLOCK} me|myself back? in|on|into|onto|out|off
     me|myself signed|clocked|booked|punched`,
+  arrival: `record|log|mark|register my arrival|start|attendance, time|put|get|enter me in $, im in for day|@date|shift, i|ive|im arrived|here for work|shift, register me`,
+  departure: `record|log|mark|register my departure|finish, time me out, shift over|done|finished ** im out|off|leaving, im out|off for day|night|@date, done for day|night|@date $, finished for day|night|@date $`,
   muster: `muster, evacuation, evacuate, evac, assembly point|area|station, emergency`,
   musterPoint: `muster|assembly|meeting|rally|evacuation point|area|station`,
   callMuster: `call|start|raise|sound|trigger|initiate|begin|run|declare|launch|activate|need|do|hold|order|kick|set|new * muster|evacuation|evac
@@ -65,7 +72,8 @@ const ATTENDANCE_CONCEPTS = {
   selfAccounted: `mark|count me as? safe|accounted, im safe|accounted`,
   rollCall: `rollcall, headcount, call|take|do|start roll|register, count heads, account for * ${PEOPLE}, muster roll|register|count|list, who * missing|unaccounted|accounted
     tick|check|count off? * ${PEOPLE} * at|for * muster, nose count
-    count * ${PEOPLE} * at|for * muster, count my|our crew|guys|lads|team|boys|men|people, do|take count of * ${PEOPLE}, who * not|hasnt|havent checked in, read|call out? names, take attendance at|for, tick|mark off? * ${PEOPLE} off|present|safe at`,
+    count * ${PEOPLE} * at|for * muster, count my|our crew|guys|lads|team|boys|men|people, do|take count of * ${PEOPLE}, who * not|hasnt|havent checked in, read|call out? names, take attendance at|for, tick|mark off? * ${PEOPLE} off|present|safe at
+    open|run|begin|mark|read roll`,
   endMuster: `end|close|finish|stop|cancel|terminate|wrap|complete|lift|clear out|up|off|this|that? fire|gas|weather|current|active? muster|evacuation|drill
     call off * muster|evacuation|drill, call * muster|drill off, stand * down * muster, muster|drill|evacuation|emergency is? over|finished|done|complete|ended|end
     muster ** stand * down, ^ stand everyone|everybody? down, give|sound|call|declare|send|issue|announce * all clear
@@ -82,7 +90,7 @@ const SAFETY_CONCEPTS = {
   revise: `revise, revision, update, amend, amendment, change, edit, modify, redo, reassess, fix, correct, adjust, reopen, rework
     add ** to|on|onto my|our|this|that|@date? ${HAZARD_FORM}, new|another|extra hazard|hazards on|to|for|is, needs updating
     put|stick|throw|include|chuck|tack ** on|onto|in|to my|our|this ${HAZARD_FORM}, conditions * changed, ^ add ** to ${HAZARD_FORM}, another|extra hazard, forgot|missed * hazard, alter, resubmit, tweak
-    ${HAZARD_FORM} * add|include`,
+    ${HAZARD_FORM} * add`,
   addHazard: `add new|another? hazard $, add new|another? hazard for|of|to`,
   signOff: `close, close * out, sign * off, finish off|up, wrap * up, finalise|finalize, closure, job|work|task is? done|finished|complete
     finish|complete * out|off, shut|end|finish my|our, mark ** complete|done|finished|closed, all done|finished`,
@@ -90,6 +98,8 @@ const SAFETY_CONCEPTS = {
     daily|morning stand up, morning prejob, daily prejob, crew meeting|talk, safety meeting, dabs, shift start meeting|talk`,
   toolbox: `toolbox talk|meeting|chat|session|topic, tbt, safety talk|moment, toolbox on|about, ^ toolbox $, do|run|start|give|hold|log|new toolbox
     toolbox $, toolbox with|for|topic, give|do|run|hold talk on|about`,
+  toolboxWord: `toolbox, talk`,
+  topic: `topic, subject, weekly|monthly|@date toolbox, attendees`,
   acknowledge: `sign, acknowledge, acknowledgement, acknowledgment, signature, ack, confirm * read, mark ** read, ive|have read, accept, read and understood
     sign|put my name, ive|have gone|been through, agree to, read up on`,
   document: `document, doc, procedure, policy, plan, method statement, sds, msds, sop, manual, bulletin, standard operating`,
@@ -111,7 +121,8 @@ const SCAFFOLD_CONCEPTS = {
     reds, yellows, greens, red|yellow|green ones, scaffolds are? red|yellow|green, red|yellow|green tagged? scaffolds`,
   issueTag: `hang|issue|raise|create|add|attach|print|fit|place|stick|hung|generate|write|slap out|up? new|fresh|another? red|yellow|green|amber? tag
     new|fresh|another|first|replacement red|yellow|green|amber? tag, put|need|get|want|throw up? red|yellow|green|amber? tag on|for|up, ^ tag up? @scaffold $, tag up, ^ tag this|new scaffold
-    needs|wants new? red|yellow|green|amber? tag $, needs|wants new? red|yellow|green|amber? tag on|for|hung, needs tagging, ready for|to be? tag, ^ tag @scaffold $, tag for @scaffold, put new? red|yellow|green|amber? tag`,
+    needs|wants new? red|yellow|green|amber? tag $, needs|wants new? red|yellow|green|amber? tag on|for|hung, needs tagging, ready for|to be? tag, ^ tag @scaffold $, tag for @scaffold, put new? red|yellow|green|amber? tag
+    issue|hang|give it|@scaffold|this new? red|yellow|green|amber? tag, needs own|it own? tag, issue|hang * tag $`,
   colourTag: `red|yellow|green|amber tag|tagged|tagging, tag * red|yellow|green|amber, tag * out of service, tag * out $, tag out @scaffold|@tag|tag`,
   colour: `red, yellow, green, amber
     reds, yellows, greens`,
@@ -119,6 +130,7 @@ const SCAFFOLD_CONCEPTS = {
   changeTag: `change|update|downgrade|upgrade|edit * tag|@tag, tag status change|update, downgrade, pull|remove|void|retire tag`,
   dismantled: `dismantled, struck, stripped, torn|taken|pulled down, is|been|came|come down, gone, demolished, removed, demoed`,
   expire: `expire, expiry, expiration, run|ran out, due, overdue, lapse, out of date`,
+  days: `@number day|week`,
   requisition: `requisition, scaffold|work|build|dismantle|mod|modification|strip|erection|strike|access request, raise|new|submit|create|make|log|file|start|open * request, put in * request
     request * scaffold|build|erection|mod|modification|adaption|adaptation|alteration|dismantle|strip|strike|tear|removal|access, ^ request to|for, order * scaffold, request ** @scaffold|@tag`,
   needWork: `need|want * scaffold built|erected|put|for|at|on|by, need|want * @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn|down
@@ -175,7 +187,8 @@ const SCREEN_CONCEPTS = {
   leasesScreen: `leases, rentals, hires, lease|rental|hire list|register, what|which * onhire, what|which * on rent|lease`,
   inventoryScreen: `inventory, stock, what|have|got|many|much ** in yard, yard $, material list`,
   documentsScreen: `documents, docs, procedures, policies, document list|library, paperwork`,
-  peopleScreen: `people, personnel, staff, employees, workers, directory, crew|team|employee|worker|contact list, contacts, everyone on * project`,
+  peopleScreen: `people, personnel, staff, employees, workers, directory, crew|team|employee|worker|contact list, contacts, everyone on * project
+    who * on * project|team|crew $`,
   screenWord: `list, screen, page, tab`,
 };
 

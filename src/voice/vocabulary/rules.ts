@@ -13,10 +13,12 @@ export const WEAK_SCORE = 6;
 
 export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   selfSignIn: [
+    [5, 'arrival'],
     [7, 'clockIn'],
     [9, 'clockIn clockSelf'],
   ],
   selfSignOut: [
+    [5, 'departure'],
     [7, 'clockOut'],
     [9, 'clockOut clockSelf'],
   ],
@@ -54,8 +56,8 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, 'muster'],
   ],
   hazardAssessment: [
-    [6, 'hazardForm'],
-    [10, 'hazardForm create|@workPack|@person'],
+    [6, 'hazardForm !idiom'],
+    [10, 'hazardForm create|@workPack|@person !idiom'],
   ],
   hazardReview: [
     [12, 'hazardForm review'],
@@ -75,6 +77,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [9, 'briefing create|@person|@date'],
   ],
   toolboxTalk: [
+    [7, 'toolboxWord topic'],
     [6, 'toolbox'],
     [10, 'toolbox !remark'],
     [2, 'briefing'],
@@ -134,11 +137,12 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, 'scaffold'],
   ],
   tagIssue: [
-    [5, '@scaffold tag short !@tag'],
+    [5, '@scaffold|@partialScaffold tag !@tag'],
     [11, 'issueTag !@tag'],
     [2, 'tag|@scaffold'],
   ],
   tagStatusChange: [
+    [5.5, '@scaffold colour !ask'],
     [10, 'colourTag @tag|@scaffold !ask !tags'],
     [8, 'colourTag !ask !tags !show'],
     [10, '@tag colour !ask'],
@@ -161,8 +165,9 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, 'workPack'],
   ],
   progressReport: [
+    [5, '@countedStock !errand !ask'],
     [7, 'progressReport'],
-    [11, 'progress @workPack|@material|@date|@time|@person|worked|create'],
+    [11, 'progress @workPack|@material|@date|@time|@person|worked'],
     [9, 'used|worked @material'],
     [9, 'worked @workPack|@buildType|@time'],
     [7, '@workPack @material'],
@@ -184,6 +189,8 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [3, 'lease'],
   ],
   inventoryMovement: [
+    [7, '@material yard !ask'],
+    [5.5, '@countedStock @scaffold !errand !used !worked'],
     [10, 'movementType @material !used'],
     [8.5, 'movementType @material'],
     [10, 'movementType @material yard'],
@@ -208,17 +215,17 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   openWorkPack: [
     [7, '@workPack show|ask'],
-    [5, '@workPack short'],
+    [5, '@workPack'],
   ],
   openTag: [
     [7, '@tag show|ask|expire'],
-    [5, '@tag short'],
+    [5, '@tag'],
   ],
   openTagList: [
     [9, 'tags show|ask|expire|colour !@tag'],
     [5, 'tags short'],
     [7, 'ask colourTag !@tag'],
-    [6, 'ask expire @date|scaffold|short'],
+    [6, 'ask|show expire @date|@period|scaffold|short|days'],
   ],
   openTimesheets: [
     [7, 'timesheets show|ask|short|@date|@person'],
@@ -246,6 +253,7 @@ export const SCREEN_RULES: Record<ScreenName, Rule[]> = {
   ],
   documents: [[7, 'documentsScreen show|short']],
   people: [
+    [6, 'peopleScreen ask short'],
     [6, 'peopleScreen show short|screenWord'],
     [5, 'peopleScreen short screenWord'],
     [5, 'peopleScreen alone'],

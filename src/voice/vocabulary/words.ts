@@ -129,3 +129,9 @@ export const NAME_WORD_SYNONYMS = createSynonymMap(`
 `);
 
 export const UNITS = createWordSet(`ft inch m mm cm`);
+
+/** Long command words that still count with one wrong letter. */
+export const KEY_WORDS =
+  splitEntries(`requisition, inspection, inspect, timesheet, timesheets, inventory
+  attendance, competency, assessment, evaluate, evaluation, dismantle, dismantled, acknowledge, scaffold
+  progress, briefing, toolbox, equipment, vehicle, documents, register, received, harness, evacuate`);

@@ -5,8 +5,8 @@ import type { Project } from '@/types/api';
 import { isFixFresh, isInsideBoundary } from './boundary';
 import { MINUTE_MS } from './time';
 
-export const EXIT_CONFIRMATION_MS = 5 * MINUTE_MS;
-export const MAX_ACCURACY_M = 50;
+const EXIT_CONFIRMATION_MS = 5 * MINUTE_MS;
+const MAX_ACCURACY_M = 50;
 
 /** Holds no position, so storing it leaves no trail. */
 export interface ExitState {

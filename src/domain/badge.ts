@@ -6,7 +6,7 @@ export function formatBadgeCode(personId: string): string {
 }
 
 /** Returns the person's id, or null if `text` is not a badge's code. */
-export function parseBadgeCode(text: string): string | null {
+function parseBadgeCode(text: string): string | null {
   return BADGE_PATTERN.exec(text.trim())?.[1] ?? null;
 }
 

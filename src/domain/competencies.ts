@@ -8,7 +8,7 @@ import { countDaysBetween, formatDate } from './time';
 export type CompetencyEvaluation = RecordOf<'competency-evaluations'>;
 export type CompetencyStatus = 'current' | 'expiring' | 'expired' | 'failed';
 
-export const EXPIRY_WARNING_DAYS = 30;
+const EXPIRY_WARNING_DAYS = 30;
 const CHART_MONTH_COUNT = 6;
 
 /** Each person's latest evaluation of each template, by person id. A later fail ends a pass. */

@@ -6,6 +6,7 @@ import {
   type AttendanceDay,
   type AttendanceRecord,
 } from '@/domain/attendance';
+import { countDaysBetween, getLocalDate } from '@/domain/time';
 import { selectLatestRecords, selectOpenSignIn } from '@/stores/attendanceSelectors';
 
 import { useRecordMap } from './useRecords';
@@ -34,9 +35,14 @@ export function useAttendanceDays(userId: string): AttendanceDay[] {
 
 /** Returns a formatter that gives "06:52" for today, and "Fri 8 Jan, 06:52" for another day. */
 export function useRecordTimeFormat(): (at: string) => string {
-  const { formatDate, formatDay, formatTime, formatDateTime } = useDateFormats();
-  const todayLabel = formatDate(useToday());
-  return (at) => (formatDay(at) === todayLabel ? formatTime(at) : formatDateTime(at));
+  const { formatTime, formatDateTime } = useDateFormats();
+  const { timeZone } = useProject();
+  const today = useToday();
+  return (at) => {
+    const ageDays = countDaysBetween(getLocalDate(at, timeZone), today);
+    if (ageDays === 0) return formatTime(at);
+    return ageDays === 1 ? `yesterday, ${formatTime(at)}` : formatDateTime(at);
+  };
 }
 
 /** Returns a function that words a latest record, such as "On site since 06:52". */

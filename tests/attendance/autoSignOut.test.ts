@@ -145,6 +145,18 @@ test('a failed save is repeated at the next reading', async () => {
   expect(listSignOuts(phone)).toHaveLength(1);
 });
 
+test('a rejected sign-out is not repeated', async () => {
+  const phone = await createWatchedPhone();
+  jest
+    .spyOn(phone.server.database, 'applyWrite')
+    .mockReturnValue({ status: 403, body: { code: 'forbidden', detail: 'forbidden' } });
+
+  await stayAt(phone, OUTSIDE, 6);
+  await stayAt(phone, OUTSIDE, 6);
+
+  expect(phone.items).toMatchObject([{ state: 'failed' }]);
+});
+
 test('the foreground service runs only while signed in', async () => {
   const phone = await createWatchedPhone();
   expect(phone.device.foregroundService.isRunning).toBe(true);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
 import { ListCard } from '@/components/common/Card';
 import { TextTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
@@ -57,6 +58,9 @@ export function AttendanceDayRow({ day }: { day: AttendanceDay }): ReactElement 
   const nowMs = useNow();
   const title = formatDate(day.id, 'dddd D MMMM');
   const records = listDayRecords(day);
+  const isInProgress = day.shifts.some(
+    ({ signIn, signOut }) => !signOut && !isSignOutForgotten(signIn, nowMs),
+  );
   const hasHours = day.shifts.some((shift) => shift.durationMs !== null);
 
   function describeShift({ signIn, signOut, durationMs }: AttendanceShift): string {
@@ -93,7 +97,11 @@ export function AttendanceDayRow({ day }: { day: AttendanceDay }): ReactElement 
       )}
       leading={<TextTile text={formatDate(day.id, 'D')} />}
       trailing={
-        <AppText variant="strong">{hasHours ? formatDuration(day.durationMs) : '–'}</AppText>
+        isInProgress ? (
+          <Badge label="On site" tone="green" />
+        ) : (
+          <AppText variant="strong">{hasHours ? formatDuration(day.durationMs) : '–'}</AppText>
+        )
       }
       onPress={openRecords}
     />

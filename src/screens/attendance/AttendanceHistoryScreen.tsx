@@ -5,6 +5,7 @@ import { AttendanceDayRow } from '@/components/attendance/AttendanceDayRow';
 import { BarChart } from '@/components/common/BarChart';
 import { ListRow } from '@/components/common/ListRow';
 import { ListControls, RecordList } from '@/components/common/RecordList';
+import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
 import { SummaryMetrics } from '@/components/common/SummaryMetrics';
 import type { AttendanceDay } from '@/domain/attendance';
@@ -95,5 +96,9 @@ export function MyAttendanceScreen(): ReactElement {
 }
 
 export function PersonAttendanceScreen({ params }: RouteProps<'personAttendance'>): ReactElement {
-  return <AttendanceHistory title="Attendance" userId={params.id} />;
+  return (
+    <RecordLoader entity="people" id={params.id} title="Attendance">
+      {({ id }) => <AttendanceHistory title="Attendance" userId={id} />}
+    </RecordLoader>
+  );
 }

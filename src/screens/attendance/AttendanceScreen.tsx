@@ -16,7 +16,9 @@ import { Screen } from '@/components/common/Screen';
 import { SendStateBadge } from '@/components/common/SendState';
 import { Column, Row } from '@/components/common/Stack';
 import { SummaryMetrics } from '@/components/common/SummaryMetrics';
+import { useOptionPicker } from '@/components/overlay/OptionPicker';
 import { countPeopleByDay, listAttendanceFlags } from '@/domain/attendance';
+import { formatCount } from '@/domain/text';
 import { useLatestAttendance, usePresenceFormat } from '@/hooks/useAttendance';
 import { useLoadState, useRecordMap } from '@/hooks/useRecords';
 import { useRoster } from '@/hooks/useRoster';
@@ -98,6 +100,7 @@ function CrewActions(): ReactElement {
 
 export function AttendanceScreen({ params }: RouteProps<'attendance'>): ReactElement {
   const { canOpenRoute } = useRouter();
+  const { pickOne } = useOptionPicker();
   const loadState = useLoadState('attendance-records', 'people');
   const isReady = loadState === 'ready';
   const groups = useAttendanceGroups();
@@ -109,6 +112,20 @@ export function AttendanceScreen({ params }: RouteProps<'attendance'>): ReactEle
     tone: groups[name].length > 0 ? FILTERS[name].tone : undefined,
     onPress: () => setFilter(name),
   }));
+
+  function pickFilter(): void {
+    const options = (Object.keys(FILTERS) as AttendanceFilter[]).map((value) => ({
+      value,
+      label: FILTERS[value].label,
+      description: formatCount(groups[value].length, 'person', 'people'),
+    }));
+    pickOne({
+      title: 'Show',
+      options,
+      value: filter,
+      onChange: (value) => setFilter(value ?? filter),
+    });
+  }
 
   return (
     <Screen
@@ -124,22 +141,15 @@ export function AttendanceScreen({ params }: RouteProps<'attendance'>): ReactEle
             <>
               <SummaryMetrics metrics={metrics} />
               <ListControls>
-                <DailyChart />
+                {filter === 'onSite' && <DailyChart />}
                 <SearchInput
                   placeholder="Name or employee number"
                   value={roster.query}
                   onChange={roster.setQuery}
                 />
                 <ChipRow>
+                  <Chip hasMenu isSelected label={FILTERS[filter].label} onPress={pickFilter} />
                   <FilterChip {...roster.crewFilter} />
-                  {Object.entries(FILTERS).map(([name, { label }]) => (
-                    <Chip
-                      key={name}
-                      label={label}
-                      isSelected={name === filter}
-                      onPress={() => setFilter(name as AttendanceFilter)}
-                    />
-                  ))}
                 </ChipRow>
               </ListControls>
             </>

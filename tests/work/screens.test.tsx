@@ -4,12 +4,19 @@ import { AUTOSAVE_DELAY_MS } from '@/hooks/useDraftAutosave';
 
 import { createPerson, createScaffold, createTag, createWorkPack } from '../support/records';
 import { pressButton, renderApp, settleApp, typeText } from '../support/renderApp';
+import type { TestPhone } from '../support/TestPhone';
 import { createItem, createReport, createRequisition } from './records';
 
 const WORK_PACKS = { 'work-packs': [createWorkPack()] };
 
 async function selectChoice(name: string) {
   await settleApp(() => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+async function speakCommand(phone: TestPhone, transcript: string) {
+  await pressButton('Voice assistant');
+  await settleApp(() => phone.device.speech.speak(transcript));
+  await pressButton('Confirm');
 }
 
 describe('work packs', () => {
@@ -114,6 +121,25 @@ describe('progress reports', () => {
     await renderApp({ link: 'progressReport' });
 
     expect(screen.getByLabelText('Field-copy author: Priya Nair')).toBeOnTheScreen();
+  });
+
+  test('spoken materials show in a report that has no work pack yet', async () => {
+    const phone = await renderApp({ records: { ...records, 'progress-reports': [] } });
+
+    await speakCommand(phone, 'we used 10 base jacks');
+
+    expect(screen.getByLabelText('Base jack')).toHaveDisplayValue('10');
+  });
+
+  test('materials spoken over an open report are added to it', async () => {
+    const phone = await renderApp({ records, link: 'progressReport/report-1' });
+
+    await speakCommand(phone, 'we used 10 base jacks');
+    await pressButton('Save progress');
+
+    expect(phone.server.database.listRecords('progress-reports')).toMatchObject([
+      { materials: [{ itemId: 'jack', qty: 14 }] },
+    ]);
   });
 
   test('starting a second report offers the open one', async () => {

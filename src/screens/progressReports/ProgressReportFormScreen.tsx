@@ -91,7 +91,7 @@ function ReportFormView({ params, report, lockedReport, onStale }: ViewProps): R
       ) : (
         <OpenReportNotice reportForm={reportForm} />
       )}
-      {listParts(!report, params.initialValues?.materials !== undefined).map((key) =>
+      {listParts(!report, params.heardFields?.includes('materials') ?? false).map((key) =>
         key === 'details' ? (
           <Section key={key} title="Details">
             <ReportDetailsFields reportForm={reportForm} />

@@ -23,6 +23,12 @@ export const COLOUR_LABELS: Record<TagColour, string> = {
   red: 'Red',
 };
 
+export const DUTY_LABELS: Record<Tag['dutyRating'], string> = {
+  light: 'Light',
+  medium: 'Medium',
+  heavy: 'Heavy',
+};
+
 /** A tag is valid to the end of its expiry date. */
 export function getTagStatus(tag: Tag, today: string): TagStatus {
   if (tag.status === 'dismantled') return 'dismantled';
@@ -71,4 +77,24 @@ export function findTagByCode(tags: Iterable<Tag>, text: string): Tag | undefine
   const code = normalizeTagCode(text);
   for (const tag of tags) if (tag.code === code) return tag;
   return undefined;
+}
+
+/** The precautions of every active tag of a scaffold, each stated once. */
+export function describePrecautions(scaffoldTags: readonly Tag[]): string {
+  const sentences = scaffoldTags
+    .filter(isActive)
+    .flatMap((tag) => [tag.isHarnessRequired ? 'Harness required.' : '', ...tag.precautions.split('\n')]);
+  return [...new Set(sentences)].filter(Boolean).join('\n');
+}
+
+/** A scanned code must match exactly. A typed one can be just the number, if only one tag has it. */
+export function findScannedTag(
+  tags: Tag[],
+  text: string,
+  source: 'camera' | 'keyboard',
+): Tag | undefined {
+  const exactMatch = findTagByCode(tags, text);
+  if (exactMatch || source === 'camera' || !/^\d+$/.test(text)) return exactMatch;
+  const matches = tags.filter(({ code }) => Number(/\d+$/.exec(code)?.[0]) === Number(text));
+  return matches.length === 1 ? matches[0] : undefined;
 }

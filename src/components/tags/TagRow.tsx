@@ -40,11 +40,13 @@ interface Props {
   tag: Tag;
   /** Replaces the scaffold's name in the title. */
   detail?: string;
+  /** Starts the subtitle. */
+  note?: string;
   /** By default, opens the tag. */
   onPress?(): void;
 }
 
-export function TagRow({ tag, detail, onPress }: Props): ReactElement {
+export function TagRow({ tag, detail, note, onPress }: Props): ReactElement {
   const { openRoute } = useRouter();
   const { today, getDisplayedStatus } = useTagStatuses();
   const scaffold = useRecord('scaffolds', tag.scaffoldId);
@@ -62,7 +64,7 @@ export function TagRow({ tag, detail, onPress }: Props): ReactElement {
   return (
     <ListRow
       {...row}
-      subtitle={describeTag(tag, status, today)}
+      subtitle={joinParts(note, describeTag(tag, status, today))}
       leading={<StatusTile status={status} />}
       trailing={
         getStatusColour(status) === 'red' ? (

@@ -62,7 +62,9 @@ export function applyStatusChange(scaffoldTags: Tag[], change: StatusChange): Ta
     isRelaxing(target, colour) && unseenIds.length === 0
       ? { ...target, colour: 'green', restrictionIds: [], precautions }
       : target;
-  return scaffoldTags.map((tag) => (tag === target ? restrictTag(base, colour, [id], reason) : tag));
+  return scaffoldTags.map((tag) =>
+    tag === target ? restrictTag(base, colour, [id], reason) : tag,
+  );
 }
 
 /** An inspection covers the whole scaffold. A pass renews its tags and changes no colour. */

@@ -83,7 +83,10 @@ export function findTagByCode(tags: Iterable<Tag>, text: string): Tag | undefine
 export function describePrecautions(scaffoldTags: readonly Tag[]): string {
   const sentences = scaffoldTags
     .filter(isActive)
-    .flatMap((tag) => [tag.isHarnessRequired ? 'Harness required.' : '', ...tag.precautions.split('\n')]);
+    .flatMap((tag) => [
+      tag.isHarnessRequired ? 'Harness required.' : '',
+      ...tag.precautions.split('\n'),
+    ]);
   return [...new Set(sentences)].filter(Boolean).join('\n');
 }
 

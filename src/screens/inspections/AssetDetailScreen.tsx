@@ -35,7 +35,11 @@ function AssetDetail({ asset }: { asset: Asset }): ReactElement {
       }
     >
       {status === 'out_of_service' ? (
-        <StatusBanner {...STATUS_APPEARANCES.red} label="Out of service" message={reasons.join('\n')} />
+        <StatusBanner
+          {...STATUS_APPEARANCES.red}
+          label="Out of service"
+          message={reasons.join('\n')}
+        />
       ) : (
         <StatusBanner
           {...STATUS_APPEARANCES[lastInspectedAt ? 'green' : 'yellow']}

@@ -52,7 +52,12 @@ export function InspectionListScreen(): ReactElement {
           <ListControls>
             <SearchInput placeholder="Tag, asset or inspector" value={query} onChange={setQuery} />
             <ChipRow>
-              <FilterChip allLabel="All types" options={TARGET_OPTIONS} value={type} onChange={setType} />
+              <FilterChip<TargetType>
+                allLabel="All types"
+                options={TARGET_OPTIONS}
+                value={type}
+                onChange={setType}
+              />
               <Chip
                 label="Failed"
                 isSelected={isFailedOnly}

@@ -46,7 +46,11 @@ export function InspectionRoundScreen(): ReactElement {
       isScrollable={false}
       actions={
         <>
-          <IconButton icon={ListChecks} label="Past inspections" onPress={() => openRoute('inspections')} />
+          <IconButton
+            icon={ListChecks}
+            label="Past inspections"
+            onPress={() => openRoute('inspections')}
+          />
           <NewInspectionButton />
         </>
       }
@@ -61,12 +65,18 @@ export function InspectionRoundScreen(): ReactElement {
     >
       <RecordList
         loadState={loadState}
-        sections={[{ title: `Expired, or expiring ${period}`, detail: formatNumber(items.length), items }]}
+        sections={[
+          { title: `Expired, or expiring ${period}`, detail: formatNumber(items.length), items },
+        ]}
         header={
           <ListControls>
             <SearchInput placeholder={TAG_SEARCH_PLACEHOLDER} value={query} onChange={setQuery} />
             <ChipRow>
-              <Chip label="Nearest" isSelected={isNearestFirst} onPress={() => setIsNearestFirst(true)} />
+              <Chip
+                label="Nearest"
+                isSelected={isNearestFirst}
+                onPress={() => setIsNearestFirst(true)}
+              />
               <Chip
                 label="Earliest expiry"
                 isSelected={!isNearestFirst}

@@ -18,7 +18,11 @@ export function TagInspectionScreen({ params }: RouteProps<'tagInspection'>): Re
       <TagChooser title="Tag inspection" params={params}>
         {(tag) => (
           <InspectionForm
-            target={{ type: 'tag', tag, activeTags: getScaffoldTags(tag.scaffoldId).filter(isActive) }}
+            target={{
+              type: 'tag',
+              tag,
+              activeTags: getScaffoldTags(tag.scaffoldId).filter(isActive),
+            }}
             targetName={joinParts(tag.code, scaffolds.get(tag.scaffoldId)?.name)}
           />
         )}

@@ -11,8 +11,7 @@ import type { RecordOf } from '@/types/api';
 
 export type ChecklistTemplate = RecordOf<'checklist-templates'>;
 export type InspectionTarget =
-  | { type: 'tag'; tag: Tag; activeTags: Tag[] }
-  | { type: Asset['targetType']; asset: Asset };
+  { type: 'tag'; tag: Tag; activeTags: Tag[] } | { type: Asset['targetType']; asset: Asset };
 
 const answerSchema = z
   .object({

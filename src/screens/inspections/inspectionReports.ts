@@ -107,7 +107,10 @@ export function buildRegisterReport(
 ): Report {
   const fields = inspections[0] ? describeTarget(inspections[0], source) : [];
   const rows = inspections.map((inspection) => {
-    const { time, tag, result, risks, name, role, company } = describeInspection(inspection, source);
+    const { time, tag, result, risks, name, role, company } = describeInspection(
+      inspection,
+      source,
+    );
     const { actionTaken, furtherAction, signatureUri } = inspection;
     return [
       joinParts(time, tag),

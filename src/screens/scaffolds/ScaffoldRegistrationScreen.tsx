@@ -73,8 +73,18 @@ function ScaffoldForm({ scaffold }: { scaffold?: Scaffold }): ReactElement {
       submitLabel={scaffold ? 'Save changes' : 'Register scaffold'}
     >
       <Card>
-        <TextField control={control} name="name" label="Name" placeholder="Such as Exchanger E-101" />
-        <TextField control={control} name="area" label="Area" placeholder="Type one, or pick below" />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Such as Exchanger E-101"
+        />
+        <TextField
+          control={control}
+          name="area"
+          label="Area"
+          placeholder="Type one, or pick below"
+        />
         <ChipRow>
           {areas.slice(0, MAX_AREA_CHIP_COUNT).map((area) => (
             <Chip key={area} label={area} onPress={() => form.setValues({ area })} />
@@ -107,7 +117,9 @@ function ScaffoldForm({ scaffold }: { scaffold?: Scaffold }): ReactElement {
   );
 }
 
-export function ScaffoldRegistrationScreen(props: RouteProps<'scaffoldRegistration'>): ReactElement {
+export function ScaffoldRegistrationScreen(
+  props: RouteProps<'scaffoldRegistration'>,
+): ReactElement {
   if (!props.params.id) return <ScaffoldForm />;
   return (
     <RecordLoader entity="scaffolds" id={props.params.id} title="Edit scaffold">

@@ -13,7 +13,7 @@ import { useScaffoldOptions } from '@/components/form/recordOptions';
 import { TextField } from '@/components/form/TextField';
 import { useModals } from '@/components/overlay/ModalHost';
 import { CodeScanner } from '@/components/scan/CodeScanner';
-import { DUTY_LABELS, findTagByCode, normalizeTagCode, type Tag } from '@/domain/tagStatus';
+import { DUTY_LABELS, findTagByCode, normalizeTagCode } from '@/domain/tagStatus';
 import { addDays, formatDate } from '@/domain/time';
 import { allowText, MAX_SHORT_TEXT_LENGTH, requireAnswer, requireText } from '@/domain/validation';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -28,35 +28,34 @@ const MAX_CODE_LENGTH = 100;
 const DUTY_RATINGS = ['light', 'medium', 'heavy'] as const;
 const DUTY_CHOICES = DUTY_RATINGS.map((value) => ({ value, label: DUTY_LABELS[value] }));
 
-const tagSchema = z
-  .object({
-    code: requireText('Scan or type the tag’s code', MAX_CODE_LENGTH)
-      .refine((code) => /^[ -~]*$/.test(code), 'Use plain letters, digits and punctuation')
-      .transform(normalizeTagCode),
-    scaffoldId: requireAnswer(z.string(), 'Choose the scaffold'),
-    entryPoint: allowText(MAX_SHORT_TEXT_LENGTH),
-    colour: requireAnswer(z.enum(['green', 'yellow', 'red']), 'Choose a colour'),
-    dutyRating: requireAnswer(z.enum(DUTY_RATINGS), 'Choose a duty rating'),
-    isHarnessRequired: requireAnswer(z.boolean(), 'Say whether a harness is required'),
-    precautions: allowText(),
-  })
-  .refine((tag) => tag.colour !== 'yellow' || tag.isHarnessRequired || tag.precautions !== '', {
-    path: ['precautions'],
-    message: 'A yellow tag needs its precautions',
-  });
+const codeSchema = requireText('Scan or type the tag’s code', MAX_CODE_LENGTH)
+  .refine((code) => /^[ -~]*$/.test(code), 'Use plain letters, digits and punctuation')
+  .transform(normalizeTagCode);
+const tagSchema = z.object({
+  scaffoldId: requireAnswer(z.string(), 'Choose the scaffold'),
+  entryPoint: allowText(MAX_SHORT_TEXT_LENGTH),
+  colour: requireAnswer(z.enum(['green', 'yellow', 'red']), 'Choose a colour'),
+  dutyRating: requireAnswer(z.enum(DUTY_RATINGS), 'Choose a duty rating'),
+  isHarnessRequired: requireAnswer(z.boolean(), 'Say whether a harness is required'),
+  precautions: allowText(),
+});
 
 export function TagIssueScreen(): ReactElement {
   const { records } = useRuntime();
   const { replaceRoute } = useRouter();
   const { openSheet } = useModals();
   const expiry = addDays(useToday(), useProject().inspectionIntervalDays);
-  const findTag = (code: string): Tag | undefined =>
-    findTagByCode(records.getRecords('tags').values(), code);
+  const isCodeTaken = (code: string): boolean =>
+    findTagByCode(records.getRecords('tags').values(), code) !== undefined;
   const form = useRecordForm({
-    schema: tagSchema.refine(({ code }) => !findTag(code), {
-      path: ['code'],
-      message: 'Another tag already has this code',
-    }),
+    schema: tagSchema
+      .extend({
+        code: codeSchema.refine((code) => !isCodeTaken(code), 'Another tag already has this code'),
+      })
+      .refine((tag) => tag.colour !== 'yellow' || tag.isHarnessRequired || tag.precautions !== '', {
+        path: ['precautions'],
+        message: 'A yellow tag needs its precautions',
+      }),
     defaultValues: {
       code: '',
       scaffoldId: null,
@@ -117,7 +116,12 @@ export function TagIssueScreen(): ReactElement {
       </Card>
       <Card>
         <ChoiceField control={control} name="colour" label="Colour" choices={COLOUR_CHOICES} />
-        <ChoiceField control={control} name="dutyRating" label="Duty rating" choices={DUTY_CHOICES} />
+        <ChoiceField
+          control={control}
+          name="dutyRating"
+          label="Duty rating"
+          choices={DUTY_CHOICES}
+        />
         <ChoiceField
           control={control}
           name="isHarnessRequired"

@@ -40,7 +40,11 @@ function groupByExpiry(sortedTags: Tag[], today: string): ListSection<Tag>[] {
     if (tag.expiresAt < today) return 'Past expiry';
     return tag.expiresAt <= lastDate ? `Next ${EXPIRING_DAY_COUNT} days` : 'Later';
   });
-  return [...groups].map(([title, items]) => ({ title, items, detail: formatNumber(items.length) }));
+  return [...groups].map(([title, items]) => ({
+    title,
+    items,
+    detail: formatNumber(items.length),
+  }));
 }
 
 export function TagListScreen({ params }: RouteProps<'tags'>): ReactElement {

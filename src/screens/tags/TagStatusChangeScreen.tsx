@@ -99,13 +99,20 @@ function StatusChangeForm({ tag, initialValues = {} }: Props): ReactElement {
       </ListCard>
       <Card>
         {canManage && (
-          <ChoiceField control={control} name="colour" label="New status" choices={CHANGE_CHOICES} />
+          <ChoiceField
+            control={control}
+            name="colour"
+            label="New status"
+            choices={CHANGE_CHOICES}
+          />
         )}
         <TextField
           control={control}
           name="reason"
           label={change ? WORDING[change].reason : 'Reason'}
-          hint={canManage ? undefined : 'Anyone can turn a tag red. A supervisor makes other changes.'}
+          hint={
+            canManage ? undefined : 'Anyone can turn a tag red. A supervisor makes other changes.'
+          }
           multiline
         />
         {activeTags.length > 1 && (
@@ -128,7 +135,9 @@ function StatusChangeForm({ tag, initialValues = {} }: Props): ReactElement {
       {change && (
         <Notice
           tone={isRed ? 'red' : 'neutral'}
-          title={change === 'dismantled' ? 'Remove the physical tag' : 'Change the physical tag too'}
+          title={
+            change === 'dismantled' ? 'Remove the physical tag' : 'Change the physical tag too'
+          }
           message={WORDING[change].advice}
         />
       )}

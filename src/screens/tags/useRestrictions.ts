@@ -19,7 +19,10 @@ export function useRestrictions(restrictionIds: string[]): Restriction[] {
   const getName = usePersonNames();
   const { formatDateTime } = useDateFormats();
 
-  function describeEvent({ id, createdAt, createdBy }: RecordEnvelope, reason: string): Restriction {
+  function describeEvent(
+    { id, createdAt, createdBy }: RecordEnvelope,
+    reason: string,
+  ): Restriction {
     return { id, reason, source: joinParts(formatDateTime(createdAt), getName(createdBy)) };
   }
 

@@ -69,7 +69,8 @@ class TagStatusChangeEntity(WritableEntity[TagStatusChange, TagStatusChangeWrite
         # A red is never refused, so without the permission only its dismantling is dropped.
         if not context.member.has_permission(Permission.TAGS_MANAGE):
             values["status"] = None
-        return values | {"is_applied": is_change_applicable(tag, TagStatusChange(**values))}
+        change = TagStatusChange(project_id=tag.project_id, id=context.record_id, **values)
+        return values | {"is_applied": is_change_applicable(tag, change)}
 
     async def apply_effects(
         self, context: WriteContext, payload: TagStatusChangeWrite, record: TagStatusChange

@@ -10,7 +10,12 @@ import { AREAS } from '@/constants/areas';
 import type { Asset } from '@/domain/inspections';
 import { useDateFormats } from '@/hooks/useTime';
 
-export const TARGET_ICONS = { tag: AREAS.tags.icon, ppe: HardHat, vehicle: Truck, equipment: Wrench };
+export const TARGET_ICONS = {
+  tag: AREAS.tags.icon,
+  ppe: HardHat,
+  vehicle: Truck,
+  equipment: Wrench,
+};
 export const ASSET_SEARCH_PLACEHOLDER = 'Name or serial number';
 
 export function getAssetSearchText({ name, serialNumber }: Asset): string {
@@ -26,7 +31,11 @@ export function AssetRow({ asset, onPress }: { asset: Asset; onPress(): void }):
       title={name}
       subtitle={lastInspectedAt ? `Checked: ${formatDay(lastInspectedAt)}` : 'Never inspected'}
       leading={
-        <IconTile icon={TARGET_ICONS[targetType]} tone={isOut ? 'red' : 'neutral'} isSolid={isOut} />
+        <IconTile
+          icon={TARGET_ICONS[targetType]}
+          tone={isOut ? 'red' : 'neutral'}
+          isSolid={isOut}
+        />
       }
       trailing={isOut ? <Badge label="Out of service" tone="red" /> : undefined}
       onPress={onPress}

@@ -16,7 +16,9 @@ import { useDueTags } from '../useDueTags';
 
 export function PhysicalTagNotice({ inspection }: { inspection: Inspection }): ReactElement | null {
   const { result, scaffoldId } = inspection;
-  const tags = useTagStatuses().getScaffoldTags(scaffoldId ?? '').filter(isActive);
+  const tags = useTagStatuses()
+    .getScaffoldTags(scaffoldId ?? '')
+    .filter(isActive);
   const { icon } = AREAS.tags;
   if (result === 'fail') {
     const codes = tags.map(({ code }) => code).join(', ');
@@ -25,7 +27,9 @@ export function PhysicalTagNotice({ inspection }: { inspection: Inspection }): R
         tone="red"
         icon={icon}
         title={scaffoldId ? 'Change the physical tags to red' : 'Take it out of use now'}
-        message={scaffoldId ? `${codes}. Keep people off the scaffold.` : 'Label it so nobody uses it.'}
+        message={
+          scaffoldId ? `${codes}. Keep people off the scaffold.` : 'Label it so nobody uses it.'
+        }
       />
     );
   }

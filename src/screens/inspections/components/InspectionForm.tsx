@@ -47,7 +47,9 @@ function InspectionSteps(props: StepsProps): ReactElement {
   const [isReviewing, setIsReviewing] = useState(false);
   const [isErrorShown, setIsErrorShown] = useState(false);
   const isTag = target.type === 'tag';
-  const restrictionIds = isTag ? listRestrictionIds(target.activeTags) : target.asset.restrictionIds;
+  const restrictionIds = isTag
+    ? listRestrictionIds(target.activeTags)
+    : target.asset.restrictionIds;
   const form = useRecordForm({
     schema: inspectionSchema,
     defaultValues: {
@@ -64,7 +66,8 @@ function InspectionSteps(props: StepsProps): ReactElement {
     applyInitialValues: (values) => values,
     createWrites: (values, { recordId, submittedAt }) =>
       createInspectionWrites(target, values, { id: recordId, at: getEventTime(submittedAt) }),
-    onSubmitted: (_, { recordId }) => replaceRoute('inspectionDetail', { id: recordId, isNew: true }),
+    onSubmitted: (_, { recordId }) =>
+      replaceRoute('inspectionDetail', { id: recordId, isNew: true }),
   });
   const { control } = form;
   const [answers, templateId] = useWatch({ control, name: ['answers', 'templateId'] });
@@ -141,7 +144,8 @@ export function InspectionForm(props: Props): ReactElement {
     ({ createdAt }) => createdAt,
   );
   const [defaultTemplate] = templates;
-  if (defaultTemplate) return <InspectionSteps {...props} {...{ title, templates, defaultTemplate }} />;
+  if (defaultTemplate)
+    return <InspectionSteps {...props} {...{ title, templates, defaultTemplate }} />;
   return (
     <Screen title={title} subtitle={props.targetName}>
       <EmptyState

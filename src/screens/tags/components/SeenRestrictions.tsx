@@ -13,7 +13,11 @@ interface Props {
 }
 
 /** Lists what a change would clear. One that arrives while the form is open must be acknowledged. */
-export function SeenRestrictions({ restrictionIds, seenIds, onChange }: Props): ReactElement | null {
+export function SeenRestrictions({
+  restrictionIds,
+  seenIds,
+  onChange,
+}: Props): ReactElement | null {
   const restrictions = useRestrictions(restrictionIds);
   if (restrictions.length === 0) return null;
   return (

@@ -32,7 +32,8 @@ export function TargetChooser<Item extends { id: string }>(props: Props<Item>): 
     if (targetId && targetId !== routeId) navigation.setParams({ id: targetId });
   }, [navigation, targetId, routeId]);
 
-  if (target && target.id === routeId) return <Fragment key={target.id}>{children(target)}</Fragment>;
+  if (target && target.id === routeId)
+    return <Fragment key={target.id}>{children(target)}</Fragment>;
   return (
     <Screen title={title} subtitle={prompt} isScrollable={false}>
       <RecordList

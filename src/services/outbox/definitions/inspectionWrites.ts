@@ -6,8 +6,16 @@ import type { PayloadOf } from '@/types/api';
 import { PRIORITY, type WriteDefinitions, type WriteOrigin } from '../writeDefinition';
 import { listRestrictionReferences, updateScaffoldTags } from './tagEffects';
 
-function createEvent({ answers, at }: PayloadOf<'inspections'>, origin: WriteOrigin): InspectionEvent {
-  return { id: origin.recordId, result: getInspectionResult(answers), at, createdBy: origin.userId };
+function createEvent(
+  { answers, at }: PayloadOf<'inspections'>,
+  origin: WriteOrigin,
+): InspectionEvent {
+  return {
+    id: origin.recordId,
+    result: getInspectionResult(answers),
+    at,
+    createdBy: origin.userId,
+  };
 }
 
 export const inspectionWrites: WriteDefinitions = {

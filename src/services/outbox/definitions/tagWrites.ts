@@ -77,7 +77,14 @@ export const tagWrites: WriteDefinitions = {
           if (isRestrictOnly && target.status === 'active') {
             return [restrictTag(target, colour, [id], reason)];
           }
-          return applyStatusChange(tags, { id, tagId, colour, reason, status, clearedRestrictionIds });
+          return applyStatusChange(tags, {
+            id,
+            tagId,
+            colour,
+            reason,
+            status,
+            clearedRestrictionIds,
+          });
         });
       },
     },

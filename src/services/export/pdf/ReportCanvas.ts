@@ -1,3 +1,4 @@
+// pdf-lib's ES build imports tslib in a way that Metro breaks, so every file names the CommonJS one.
 import {
   beginText,
   endText,
@@ -15,7 +16,7 @@ import {
   type PDFName,
   type PDFPage,
   type RGB,
-} from 'pdf-lib';
+} from 'pdf-lib/cjs';
 
 import { COLORS } from '@/constants/colors';
 import { SIGNATURE_HEIGHT } from '@/services/media/signatureFormat';

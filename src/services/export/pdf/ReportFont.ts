@@ -1,6 +1,6 @@
 import fontkit from '@pdf-lib/fontkit';
 import { toByteArray } from 'base64-js';
-import { PDFHexString, type PDFDocument, type PDFFont } from 'pdf-lib';
+import { PDFHexString, type PDFDocument, type PDFFont } from 'pdf-lib/cjs';
 import fontFiles from 'pdfmake/build/vfs_fonts';
 
 const SUBSTITUTE_CHARACTER = '?';

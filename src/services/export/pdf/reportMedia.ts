@@ -1,5 +1,5 @@
 /** Loads a report's signatures and photos. A file that cannot be loaded is left out of its map. */
-import type { PDFDocument, PDFImage } from 'pdf-lib';
+import type { PDFDocument, PDFImage } from 'pdf-lib/cjs';
 
 import type { MediaService } from '@/services/media/mediaService';
 

@@ -83,8 +83,8 @@ async function runDevelopmentStack(): Promise<void> {
   });
   if (preparation.status !== 0) stopAll(1);
 
-  const apiOptions = `--host ${HOST} --port ${PORTS.api} --log-level warning`;
-  startProcess('The API', PYTHON_PATH, `-m uvicorn --factory putlog.app:create_app ${apiOptions}`);
+  startProcess('The API', PYTHON_PATH, `-m putlog serve --host ${HOST} --port ${PORTS.api}`);
+  startProcess('The job worker', PYTHON_PATH, '-m putlog worker');
   const metroOptions = `--host ${HOST} --port ${PORTS.metro} --no-interactive`;
   startProcess('Metro', 'node_modules/.bin/react-native', `start ${metroOptions}`);
   const previewOptions = `--config dev/metro.config.js --host ${HOST} --port ${PORTS.preview}`;

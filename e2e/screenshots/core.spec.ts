@@ -21,7 +21,7 @@ test('sign-in, projects and Home', async ({ openPhone }) => {
   await phone.captureScreen('core/home');
   await phone.getButton(/All areas and forms/).scrollIntoViewIfNeeded();
   await phone.captureScreen('core/home-tiles');
-  for (const route of ['menu', 'outbox', 'projectSwitch', 'reauthentication']) {
+  for (const route of ['menu', 'outbox', 'projectSwitch', 'reauthentication', 'passwordChange']) {
     await phone.openLink(route);
     await phone.captureScreen(`core/${route}`);
   }

@@ -3,6 +3,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   network_error: 'Putlog could not reach the server.',
   database_unavailable: 'The server is having trouble. Putlog will keep trying.',
   session_expired: 'Enter your password again to keep sending.',
+  password_change_required: 'Choose a new password to keep sending.',
+  too_many_attempts: 'Too many tries. Wait 5 minutes, then try again.',
   device_error: 'This phone could not read or save the data. Free up some space and try again.',
   file_missing: 'The record is saved, but a photo or signature is no longer on this phone.',
   confirmation_expired: 'This waited too long to send. Retry only if it is still needed.',

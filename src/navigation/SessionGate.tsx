@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 
 import { useDevice, useRuntime } from '@/hooks/useRuntime';
 import { ActiveSessionContext } from '@/hooks/useSession';
+import { FirstPasswordScreen } from '@/screens/auth/FirstPasswordScreen';
 import { LaunchScreen } from '@/screens/auth/LaunchScreen';
 import { ProjectPickerScreen } from '@/screens/auth/ProjectPickerScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
@@ -54,6 +55,7 @@ export function SessionGate(): ReactElement {
   );
 
   if (!user) return <SignInScreen />;
+  if (user.mustChangePassword) return <FirstPasswordScreen user={user} />;
   if (!project) return <ProjectPickerScreen />;
   if (!isSameScope(cacheScope, { userId: user.id, projectId: project.id })) return <LaunchScreen />;
   return (

@@ -74,7 +74,9 @@ export async function startRuntime(runtime: Runtime): Promise<Unsubscribe> {
     session.subscribe((state, previous) => {
       void openSessionScope();
       if (state.loggedOutUserIds !== previous.loggedOutUserIds) revokeIdleTokens();
-      if (state.expiredUserIds.length < previous.expiredUserIds.length) resume();
+      const hasSignedInAgain = state.expiredUserIds.length < previous.expiredUserIds.length;
+      const hasChangedPassword = previous.user?.mustChangePassword && !state.user?.mustChangePassword;
+      if (hasSignedInAgain || hasChangedPassword) resume();
     }),
     runtime.connectivity.subscribe((isConnected) => {
       status.setState({ isConnected });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FAKE_PASSWORD } from '../../dev/fakes/fakeAccounts';
+import { FAKE_PASSWORD, FAKE_USER } from '../../dev/fakes/fakeAccounts';
 import { pressButton, renderApp, renderPhone, typeText } from '../support/renderApp';
 import { TestPhone } from '../support/TestPhone';
 
@@ -54,4 +54,16 @@ test('a link without its permission is not available', async () => {
   await renderApp({ permissions: ['hazards:read'], link: 'hazardReview' });
 
   expect(screen.getByText('Not available for your account')).toBeOnTheScreen();
+});
+
+test('a temporary password must be replaced before Home opens', async () => {
+  const phone = new TestPhone();
+  phone.server.users = [{ ...FAKE_USER, mustChangePassword: true }];
+  await submitPassword(phone, FAKE_PASSWORD);
+
+  await typeText('Temporary password', FAKE_PASSWORD);
+  await typeText('New password', 'a longer password');
+  await pressButton('Save password');
+
+  expect(await screen.findByText('Test Refinery')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-"""The application factory. Serve it with `uvicorn --factory putlog.app:create_app`."""
+"""The application factory. `putlog serve` runs it."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -17,6 +17,7 @@ from putlog.middleware import (
     BodyLimitMiddleware,
     SyncHeadersMiddleware,
 )
+from putlog.request_log import RequestLogMiddleware
 from putlog.settings import Settings
 
 
@@ -38,6 +39,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SyncHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=500, compresslevel=5)
     if settings.cors_origins:
         app.add_middleware(

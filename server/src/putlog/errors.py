@@ -53,6 +53,10 @@ class RuleError(ApiError):
         super().__init__(422, code, detail)
 
 
+class CommandError(Exception):
+    """The operator's input is invalid. The message is printed, with no traceback."""
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:

@@ -18,7 +18,9 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     signing_secret: SecretStr
     media_directory: Path
-    redis_url: str | None = None
+    redis_url: str = "redis://localhost:6379"
+    smtp_url: SecretStr | None = None
+    mail_from: str = "putlog@localhost"
     access_token_ttl_seconds: int = 900
     cors_origins: list[str] = []
 

@@ -1,3 +1,4 @@
+import { PasswordChangeScreen } from '@/screens/auth/PasswordChangeScreen';
 import { ProjectSwitchScreen } from '@/screens/auth/ProjectSwitchScreen';
 import { ReauthenticationScreen } from '@/screens/auth/ReauthenticationScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -14,6 +15,7 @@ export type CoreRouteParams = {
   conflict: DetailParams;
   projectSwitch: undefined;
   reauthentication: undefined;
+  passwordChange: undefined;
 };
 
 const FOR_EVERYONE = { area: 'app', permission: null } as const;
@@ -29,5 +31,6 @@ export const coreRoutes: RoutesFor<CoreRouteParams> = {
     component: ProjectSwitchScreen,
     isInMenu: true,
   },
+  passwordChange: { ...FOR_EVERYONE, title: 'Change password', component: PasswordChangeScreen, isInMenu: true },
   reauthentication: { ...FOR_EVERYONE, title: 'Password', component: ReauthenticationScreen },
 };

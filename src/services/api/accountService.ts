@@ -15,6 +15,8 @@ export interface AccountService {
   /** Rejects with `ApiError`, and then stores nothing. */
   signIn(username: string, password: string): Promise<void>;
   logOut(): Promise<void>;
+  /** Rejects with `ApiError`. */
+  changePassword(userId: string, request: Schemas['PasswordChangeRequest']): Promise<void>;
   /** Reloads the user's record and projects. */
   refreshAccount(userId: string): Promise<void>;
   /** Revokes the token of each logged-out user who has nothing left to send. */
@@ -76,6 +78,11 @@ export function createAccountService(dependencies: Dependencies): AccountService
         await tokenVault.setTokens(user.id, tokens);
         await session.signIn(user, projects);
       });
+    },
+
+    async changePassword(userId, body) {
+      const user = await api.fetchJson<User>(userId, { method: 'POST', path: '/auth/password', body });
+      await session.updateAccount(user, session.getState().projects);
     },
 
     async refreshAccount(userId) {

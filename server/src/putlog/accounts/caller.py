@@ -34,6 +34,10 @@ class Caller:
 
     def get_member(self, project_id: str) -> Member:
         """Return the caller's membership. Another project is a 404, as if it did not exist."""
+        if self.user.must_change_password:
+            raise ForbiddenError(
+                "the temporary password must be changed", "password_change_required"
+            )
         for membership in self.user.memberships:
             if membership.project_id == project_id:
                 return Member(self.user.id, project_id, frozenset(membership.permissions))

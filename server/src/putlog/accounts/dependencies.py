@@ -39,6 +39,7 @@ async def get_caller(
 ) -> Caller:
     caller = await load_caller(session, read_bearer_session_id(settings, credentials))
     request.state.sync_epoch = caller.sync_epoch
+    request.state.user_id = caller.user_id
     return caller
 
 

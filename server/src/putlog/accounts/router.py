@@ -1,31 +1,39 @@
 from fastapi import APIRouter
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from putlog.accounts import service
 from putlog.accounts.dependencies import CurrentCaller, CurrentSettings
-from putlog.accounts.passwords import verify_password
+from putlog.accounts.models import Account
+from putlog.accounts.passwords import hash_password, verify_password
 from putlog.accounts.schemas import (
     LoginRequest,
     LoginResponse,
+    PasswordChangeRequest,
     RefreshResponse,
     RefreshTokenRequest,
     User,
 )
 from putlog.accounts.tokens import create_access_token
 from putlog.database import RequestSession
-from putlog.errors import UnauthorizedError
+from putlog.errors import ForbiddenError, RuleError, UnauthorizedError
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+async def check_credentials(session: AsyncSession, username: str, password: str) -> Account | None:
+    account = await service.count_login_attempt(session, username)
+    # The commit releases the row lock and the connection before the slow password check.
+    await session.commit()
+    is_valid = await verify_password(password, account.password_hash if account else None)
+    return account if is_valid else None
 
 
 @router.post("/login")
 async def log_in(
     body: LoginRequest, settings: CurrentSettings, session: RequestSession
 ) -> LoginResponse:
-    account = await service.count_login_attempt(session, body.username)
-    # The commit releases the row lock and the connection before the slow password check.
-    await session.commit()
-    is_valid = await verify_password(body.password, account.password_hash if account else None)
-    if account is None or not is_valid:
+    account = await check_credentials(session, body.username, body.password)
+    if account is None:
         raise UnauthorizedError("invalid_credentials", "the username or password is incorrect")
 
     login_session, refresh_token = await service.create_login_session(
@@ -53,6 +61,25 @@ async def refresh_access_token(
 async def log_out(caller: CurrentCaller, session: RequestSession) -> None:
     await service.revoke_login_session(session, caller.session_id)
     await session.commit()
+
+
+@router.post("/password")
+async def change_password(
+    body: PasswordChangeRequest, caller: CurrentCaller, session: RequestSession
+) -> User:
+    """Set a new password, and revoke the account's tokens on other devices."""
+    if body.new_password == body.current_password:
+        raise RuleError("validation_failed", "newPassword must differ from currentPassword")
+    account = await check_credentials(session, caller.user.employee_number, body.current_password)
+    if account is None:
+        raise ForbiddenError("currentPassword is incorrect", "invalid_credentials")
+
+    account.password_hash = await hash_password(body.new_password)
+    account.must_change_password = False
+    account.failed_login_count = 0
+    await service.revoke_account_sessions(session, account.id, caller.session_id)
+    await session.commit()
+    return caller.user.model_copy(update={"must_change_password": False})
 
 
 @router.get("/me")

@@ -1,5 +1,9 @@
+from pydantic import Field
+
 from putlog.people.permissions import Permission
 from putlog.schemas import ApiModel, Name, RecordId, ShortText
+
+MIN_PASSWORD_LENGTH = 10
 
 
 class LoginRequest(ApiModel):
@@ -10,6 +14,11 @@ class LoginRequest(ApiModel):
 
 class RefreshTokenRequest(ApiModel):
     refresh_token: ShortText
+
+
+class PasswordChangeRequest(ApiModel):
+    current_password: ShortText
+    new_password: ShortText = Field(min_length=MIN_PASSWORD_LENGTH)
 
 
 class Membership(ApiModel):

@@ -116,6 +116,16 @@ async def revoke_login_session(session: AsyncSession, session_id: str) -> None:
     await session.exec(delete(LoginSession).where(col(LoginSession.id) == session_id))
 
 
+async def revoke_account_sessions(
+    session: AsyncSession, account_id: str, kept_session_id: str = ""
+) -> None:
+    await session.exec(
+        delete(LoginSession).where(
+            col(LoginSession.account_id) == account_id, col(LoginSession.id) != kept_session_id
+        )
+    )
+
+
 async def load_callers(session: AsyncSession, session_ids: Iterable[str]) -> dict[str, Caller]:
     """Return the callers by session id, in one statement. A revoked session is absent."""
     connection = await session.connection()

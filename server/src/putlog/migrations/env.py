@@ -2,7 +2,9 @@ from alembic import context
 from sqlalchemy import create_engine
 from sqlmodel import SQLModel
 
-import putlog.api  # noqa: F401  (imports every table into SQLModel.metadata)
+# These imports add every table to SQLModel.metadata.
+import putlog.api
+import putlog.jobs.models  # noqa: F401
 from putlog.database import get_driver_url
 from putlog.settings import DatabaseSettings
 

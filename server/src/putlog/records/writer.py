@@ -41,7 +41,7 @@ class NewRecord:
 
     values: dict[str, Any]
     actor: Actor
-    idempotency: Idempotency
+    idempotency: Idempotency | None = None
 
 
 async def insert_rows(

@@ -102,7 +102,8 @@ export class FakeServer {
     const { path, idempotencyKey, body } = request;
     const [, entity, id] = path.split('/') as [string, EntityName, string?];
     if (path === '/auth/me') return createSuccess(user);
-    if (path === '/auth/password') return createSuccess(Object.assign(user, { mustChangePassword: false }));
+    if (path === '/auth/password')
+      return createSuccess(Object.assign(user, { mustChangePassword: false }));
     if (path === '/projects') return createSuccess({ items: [this.database.project] });
     if (path === '/audit-entries') return createSuccess([]);
     if (path.endsWith('/revisions')) return this.getRevisions(user);

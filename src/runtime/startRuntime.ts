@@ -75,7 +75,8 @@ export async function startRuntime(runtime: Runtime): Promise<Unsubscribe> {
       void openSessionScope();
       if (state.loggedOutUserIds !== previous.loggedOutUserIds) revokeIdleTokens();
       const hasSignedInAgain = state.expiredUserIds.length < previous.expiredUserIds.length;
-      const hasChangedPassword = previous.user?.mustChangePassword && !state.user?.mustChangePassword;
+      const hasChangedPassword =
+        previous.user?.mustChangePassword && !state.user?.mustChangePassword;
       if (hasSignedInAgain || hasChangedPassword) resume();
     }),
     runtime.connectivity.subscribe((isConnected) => {

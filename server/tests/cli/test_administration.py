@@ -82,7 +82,9 @@ async def test_shift_with_the_same_name_is_changed(settings, site, crew):
 
 
 async def test_unknown_time_zone_is_refused(settings, site):
-    result = await run_command(settings, "project", "update", site.project_id, "--time-zone", "Mars")
+    result = await run_command(
+        settings, "project", "update", site.project_id, "--time-zone", "Mars"
+    )
 
     assert "not an IANA time zone" in result.error
 

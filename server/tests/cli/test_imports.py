@@ -46,7 +46,15 @@ async def test_xlsx_keeps_the_leading_zeros_of_a_number_format(run_in_project, c
 
 @pytest.mark.parametrize(
     "text",
-    ["2027-04-13", "13/04/2027", "4/13/27", "13.04.2027", "13-Apr-27", "Tue, April 13th, 2027", "2027-04-13 00:00:00"],
+    [
+        "2027-04-13",
+        "13/04/2027",
+        "4/13/27",
+        "13.04.2027",
+        "13-Apr-27",
+        "Tue, April 13th, 2027",
+        "2027-04-13 00:00:00",
+    ],
 )
 def test_date_spelling_is_read(text):
     assert parse_date(text) == date(2027, 4, 13)
@@ -55,10 +63,22 @@ def test_date_spelling_is_read(text):
 @pytest.mark.parametrize(
     ("kind", "text", "expected_error"),
     [
-        ("work-packs", "WP,Scope,Date\n1,A,03/04/2027", "row 2, column 'planned date': '03/04/2027' could be"),
-        ("scaffolds", f"{SCAFFOLD_HEADER}\nA,153.15,-27.4,6,4,2", "latitude and longitude are swapped"),
+        (
+            "work-packs",
+            "WP,Scope,Date\n1,A,03/04/2027",
+            "row 2, column 'planned date': '03/04/2027' could be",
+        ),
+        (
+            "scaffolds",
+            f"{SCAFFOLD_HEADER}\nA,153.15,-27.4,6,4,2",
+            "latitude and longitude are swapped",
+        ),
         ("scaffolds", f"{SCAFFOLD_HEADER}\nA,-27.4,153.15,6,5,4,2", "row 2: it has more cells"),
-        ("work-packs", "WP,Scope\n62,A\nWP-00062,B", "row 3, column 'work pack': 'WP-00062' repeats row 2"),
+        (
+            "work-packs",
+            "WP,Scope\n62,A\nWP-00062,B",
+            "row 3, column 'work pack': 'WP-00062' repeats row 2",
+        ),
         ("work-packs", 'WP,Scope\n1,"A\n2,B\n', "is not valid CSV"),
         ("tags", f"{TAG_HEADER}\nT-1,Absent,green,2020-01-01,", "import scaffolds first"),
         ("people", "Name\nNadia", "has the columns 'employee number'"),

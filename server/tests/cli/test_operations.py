@@ -11,8 +11,8 @@ import sys
 from pathlib import Path
 
 import pytest
-from poetry.core.masonry.builders.wheel import WheelBuilder
 from poetry.core.factory import Factory
+from poetry.core.masonry.builders.wheel import WheelBuilder
 from reportlab.pdfgen.canvas import Canvas
 
 from tests.support.command import (
@@ -71,7 +71,9 @@ def test_imported_person_reads_the_imported_tags(deployment):
     }
 
 
-def test_restored_backup_serves_the_same_data_under_a_new_epoch(deployment, create_settings, tmp_path):
+def test_restored_backup_serves_the_same_data_under_a_new_epoch(
+    deployment, create_settings, tmp_path
+):
     settings, client = deployment
     Canvas(str(tmp_path / "plan.pdf")).save()
     run_command_sync(settings, "add-document", tmp_path / "plan.pdf", "--project", "Tees Works")
@@ -104,10 +106,19 @@ def test_installed_wheel_migrates_and_serves(create_settings, tmp_path):
     settings, venv = create_settings(), tmp_path / "venv"
     wheel_name = WheelBuilder.make_in(Factory().create_poetry(Path(__file__).parents[2]), tmp_path)
     subprocess.run([sys.executable, "-m", "venv", venv], check=True)
-    install = [venv / "bin/pip", "install", "--quiet", "--no-deps", "--no-index", tmp_path / wheel_name]
+    install = [
+        venv / "bin/pip",
+        "install",
+        "--quiet",
+        "--no-deps",
+        "--no-index",
+        tmp_path / wheel_name,
+    ]
     subprocess.run(install, check=True)
     # This lends the dependencies, but not the checkout, whose own .pth file is not processed.
-    next(venv.glob("lib/*/site-packages")).joinpath("lent.pth").write_text(site.getsitepackages()[0])
+    next(venv.glob("lib/*/site-packages")).joinpath("lent.pth").write_text(
+        site.getsitepackages()[0]
+    )
 
     environment = os.environ | build_environment(settings)
     subprocess.run([venv / "bin/putlog", "migrate"], env=environment, cwd=tmp_path, check=True)

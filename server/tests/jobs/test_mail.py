@@ -41,7 +41,9 @@ class Inbox:
         if not self.is_available:
             return "451 Try again later"
         if self.address in envelope.rcpt_tos:
-            self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
+            self.messages.append(
+                email.message_from_bytes(envelope.content, policy=email.policy.SMTP)
+            )
         return "250 OK"
 
 
@@ -145,7 +147,9 @@ async def test_line_break_in_a_subject_adds_no_header(inbox, message_id, run_job
 
 
 @pytest.mark.parametrize(("now", "expected_count"), [(BEFORE_DIGEST, 0), (AFTER_DIGEST, 1)])
-async def test_digest_is_queued_once_from_six_local_time(site, mail_settings, inbox, now, expected_count):
+async def test_digest_is_queued_once_from_six_local_time(
+    site, mail_settings, inbox, now, expected_count
+):
     await site.add_person("supervisor", email=inbox.address)
     await add_due_tag(site)
 
@@ -153,7 +157,9 @@ async def test_digest_is_queued_once_from_six_local_time(site, mail_settings, in
         await queue_report(site, mail_settings, queue_tag_digest, now)
 
     bodies = await list_bodies(site, mail_settings, inbox)
-    assert ["T-1042, E-101: valid to Thu 14 Jan" in body for body in bodies] == [True] * expected_count
+    assert ["T-1042, E-101: valid to Thu 14 Jan" in body for body in bodies] == [
+        True
+    ] * expected_count
 
 
 async def test_muster_summary_names_the_missing(site, mail_settings, inbox):

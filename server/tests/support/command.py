@@ -88,7 +88,9 @@ def serve_api(settings, command=(sys.executable, "-m", "putlog"), **process_opti
     try:
         deadline = time.monotonic() + START_TIMEOUT_SECONDS
         transport = httpx.HTTPTransport(retries=3)
-        with httpx.Client(base_url=f"http://127.0.0.1:{port}", transport=transport, timeout=60) as client:
+        with httpx.Client(
+            base_url=f"http://127.0.0.1:{port}", transport=transport, timeout=60
+        ) as client:
             while not is_healthy(client):
                 assert process.poll() is None, "the server exited"
                 assert time.monotonic() < deadline, "the server did not start"

@@ -31,6 +31,11 @@ export const coreRoutes: RoutesFor<CoreRouteParams> = {
     component: ProjectSwitchScreen,
     isInMenu: true,
   },
-  passwordChange: { ...FOR_EVERYONE, title: 'Change password', component: PasswordChangeScreen, isInMenu: true },
+  passwordChange: {
+    ...FOR_EVERYONE,
+    title: 'Change password',
+    component: PasswordChangeScreen,
+    isInMenu: true,
+  },
   reauthentication: { ...FOR_EVERYONE, title: 'Password', component: ReauthenticationScreen },
 };

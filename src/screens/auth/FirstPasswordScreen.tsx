@@ -14,7 +14,11 @@ export function FirstPasswordScreen({ user }: { user: User }): ReactElement {
   return (
     <AuthLayout title="Choose a password" subtitle={`${user.name}, use 10 or more characters.`}>
       <PasswordChangeForm user={user} />
-      <Button variant="link" label="Log out of Putlog" onPress={() => account.logOut().catch(showStorageErrorToast)} />
+      <Button
+        variant="link"
+        label="Log out of Putlog"
+        onPress={() => account.logOut().catch(showStorageErrorToast)}
+      />
     </AuthLayout>
   );
 }

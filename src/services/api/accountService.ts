@@ -81,7 +81,11 @@ export function createAccountService(dependencies: Dependencies): AccountService
     },
 
     async changePassword(userId, body) {
-      const user = await api.fetchJson<User>(userId, { method: 'POST', path: '/auth/password', body });
+      const user = await api.fetchJson<User>(userId, {
+        method: 'POST',
+        path: '/auth/password',
+        body,
+      });
       await session.updateAccount(user, session.getState().projects);
     },
 

@@ -33,7 +33,10 @@ export function classifyResponse(
   }
 
   const { code, detail, serverRecord } = readErrorBody(response);
-  const isTransient = status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(status) || code === 'password_change_required';
+  const isTransient =
+    status >= 500 ||
+    TRANSIENT_CLIENT_STATUSES.includes(status) ||
+    code === 'password_change_required';
   const error = { code, detail, isTransient };
   if (status === 409 && serverRecord) {
     return { type: 'conflict', error, serverRecord: serverRecord as ServerRecord };

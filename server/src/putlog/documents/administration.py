@@ -22,7 +22,12 @@ async def add_hse_document(
     """Store the PDF at `path` first, so that the project is not locked while it is copied."""
     key = f"{uuid4()}.pdf"
     document = Document(
-        project_id=project.id, id=str(uuid4()), kind="hse", date=datetime.now(ZoneInfo(project.time_zone)).date(), title=title, file_key=key
+        project_id=project.id,
+        id=str(uuid4()),
+        kind="hse",
+        date=datetime.now(ZoneInfo(project.time_zone)).date(),
+        title=title,
+        file_key=key,
     )
     await claim_media_keys(session, document, None, [key])
     media_file = await get_media_file(session, key)

@@ -3,9 +3,9 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
-from typing import Any
+from typing import Annotated, Any
 
-from fastapi import APIRouter, FastAPI, Request
+from fastapi import APIRouter, Depends, FastAPI, Request
 
 from putlog.accounts.dependencies import BearerCredentials, read_bearer_session_id
 from putlog.errors import RuleError
@@ -27,6 +27,14 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(tags=["musters"], lifespan=run_lifespan)
+
+
+async def get_session_id(request: Request, credentials: BearerCredentials) -> str:
+    return read_bearer_session_id(request.app.state.settings, credentials)
+
+
+# As a dependency, the token is checked before the body is validated.
+SessionId = Annotated[str, Depends(get_session_id)]
 
 
 def require_path_match(field_name: str, body_value: str | None, path_value: str) -> None:
@@ -56,11 +64,10 @@ async def create_muster_check_in(
     id: RecordId,
     payload: MusterCheckInPost,
     idempotency_key: IdempotencyKey,
-    credentials: BearerCredentials,
+    session_id: SessionId,
     request: Request,
 ) -> Any:
     """Store a check-in, even if the muster has ended or its start has not arrived yet."""
-    session_id = read_bearer_session_id(request.app.state.settings, credentials)
     require_path_match("musterId", payload.muster_id, id)
     return await submit_check_in(request, session_id, idempotency_key, payload)
 
@@ -70,10 +77,9 @@ async def create_project_check_in(
     id: RecordId,
     payload: MusterCheckInPost,
     idempotency_key: IdempotencyKey,
-    credentials: BearerCredentials,
+    session_id: SessionId,
     request: Request,
 ) -> Any:
     """Store a check-in from a phone that got no alert. It is matched to a muster by its time."""
-    session_id = read_bearer_session_id(request.app.state.settings, credentials)
     require_path_match("projectId", payload.project_id, id)
     return await submit_check_in(request, session_id, idempotency_key, payload)

@@ -83,15 +83,17 @@ async def add_starter_templates(writer: ProjectWriter) -> None:
 
 
 async def save_named_record(
-    writer: ProjectWriter, table: type[RecordTable], name: str, **values: str
+    writer: ProjectWriter, table: type[RecordTable], name: str, **values: Any
 ) -> None:
     statement = select(table).where(
-        table.project_id == writer.project.id, func.lower(class_mapper(table).columns["name"]) == func.lower(name)
+        table.project_id == writer.project.id,
+        func.lower(class_mapper(table).columns["name"]) == func.lower(name),
     )
     record_id = derive_id(table.get_entity_name(), name)
     record = (await writer.session.exec(statement)).first()
     if record is None:
-        record = table(project_id=writer.project.id, id=record_id).sqlmodel_update({"name": name})
+        values["name"] = name
+        record = table(project_id=writer.project.id, id=record_id, **values)
     await writer.save(record.sqlmodel_update(values))
 
 

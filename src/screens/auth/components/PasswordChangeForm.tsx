@@ -20,7 +20,9 @@ const MIN_PASSWORD_LENGTH = 10;
 const passwordSchema = z
   .object({
     currentPassword: z.string().min(1, 'Enter this password'),
-    newPassword: z.string().min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`),
+    newPassword: z
+      .string()
+      .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`),
   })
   .refine(({ currentPassword, newPassword }) => currentPassword !== newPassword, {
     path: ['newPassword'],
@@ -45,7 +47,8 @@ export function PasswordChangeForm(props: { user: User; onChanged?(): void }): R
       await account.changePassword(user.id, request);
     } catch (error) {
       const code = getErrorCode(error);
-      if (code === 'invalid_credentials') setError('currentPassword', { message: 'Check this password' });
+      if (code === 'invalid_credentials')
+        setError('currentPassword', { message: 'Check this password' });
       else setError('root', { message: getErrorMessage(code) });
       return;
     }
@@ -72,7 +75,12 @@ export function PasswordChangeForm(props: { user: User; onChanged?(): void }): R
         />
       ))}
       {formState.errors.root && (
-        <Notice tone="red" icon={CircleAlert} title="Password not changed" message={formState.errors.root.message} />
+        <Notice
+          tone="red"
+          icon={CircleAlert}
+          title="Password not changed"
+          message={formState.errors.root.message}
+        />
       )}
       <Button label="Save password" isLoading={formState.isSubmitting} onPress={changePassword} />
     </>

@@ -11,7 +11,10 @@ jest.mock('react-native-vision-camera', () => ({
   VisionCamera: { requestCameraPermission: jest.fn(async () => true) },
 }));
 
-beforeEach(jest.clearAllMocks);
+beforeEach(() => {
+  jest.clearAllMocks();
+  Object.assign(VisionCamera, { cameraPermissionStatus: 'authorized' });
+});
 
 test('a photo returns its temporary file and extension', async () => {
   jest
@@ -24,7 +27,7 @@ test('a photo returns its temporary file and extension', async () => {
 });
 
 test('a denied permission opens no camera', async () => {
-  jest.mocked(VisionCamera.requestCameraPermission).mockResolvedValueOnce(false);
+  Object.assign(VisionCamera, { cameraPermissionStatus: 'denied' });
 
   expect(await camera.capturePhoto('camera')).toEqual({ status: 'denied' });
   expect(launchCamera).not.toHaveBeenCalled();

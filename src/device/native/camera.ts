@@ -5,7 +5,8 @@ import {
 } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 
-import type { Camera, PermissionStatus } from '../types';
+import type { Camera } from '../types';
+import { createPermissionRequest } from './permissionRequest';
 
 const MAX_PHOTO_EDGE_PX = 1600;
 
@@ -24,9 +25,10 @@ const EXTENSIONS: Record<string, 'jpg' | 'png'> = {
   'image/png': 'png',
 };
 
-async function requestPermission(): Promise<PermissionStatus> {
-  return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
-}
+const requestPermission = createPermissionRequest(
+  () => VisionCamera.cameraPermissionStatus === 'authorized',
+  () => VisionCamera.requestCameraPermission(),
+);
 
 export const camera: Camera = {
   requestPermission,

@@ -2,6 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import type { LocationScope, PermissionStatus } from '../types';
+import { createPermissionRequest } from './permissionRequest';
 
 export function configureGeolocation(scope: LocationScope): void {
   Geolocation.setRNConfiguration({
@@ -13,15 +14,12 @@ export function configureGeolocation(scope: LocationScope): void {
 }
 
 /** A foreground service needs no background permission. An approximate location is too coarse. */
-async function requestAndroidPermission(): Promise<PermissionStatus> {
+function createAndroidPermissionRequest(): () => Promise<PermissionStatus> {
   const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } = PermissionsAndroid.PERMISSIONS;
-  // With the screen off there is no activity, and only a check is possible.
-  if (await PermissionsAndroid.check(ACCESS_FINE_LOCATION)) return 'granted';
-  const results = await PermissionsAndroid.requestMultiple([
-    ACCESS_FINE_LOCATION,
-    ACCESS_COARSE_LOCATION,
-  ]).catch(() => undefined);
-  return results?.[ACCESS_FINE_LOCATION] === 'granted' ? 'granted' : 'denied';
+  return createPermissionRequest(
+    () => PermissionsAndroid.check(ACCESS_FINE_LOCATION),
+    () => PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]),
+  );
 }
 
 /**
@@ -56,5 +54,7 @@ function createIosPermissionRequest(): (scope: LocationScope) => Promise<Permiss
 export function createLocationPermissionRequest(): (
   scope: LocationScope,
 ) => Promise<PermissionStatus> {
-  return Platform.OS === 'android' ? requestAndroidPermission : createIosPermissionRequest();
+  return Platform.OS === 'android'
+    ? createAndroidPermissionRequest()
+    : createIosPermissionRequest();
 }

@@ -63,8 +63,8 @@ def read_csv_candidates(path: Path, encoding: str) -> Iterator[Iterable[Cells]]:
             "Save the file as CSV UTF-8, or pass --encoding, such as cp1252 or utf-16."
         ) from error
     for delimiter in DELIMITERS:
-        lines = io.StringIO(f"{text}\n{END_MARKER}", newline="")
-        yield read_csv_rows(csv.reader(lines, delimiter=delimiter, skipinitialspace=True))
+        source = io.StringIO(f"{text}\n{END_MARKER}", newline="")
+        yield read_csv_rows(csv.reader(source, delimiter=delimiter, skipinitialspace=True))
 
 
 def format_xlsx_cell(cell: Any) -> str:

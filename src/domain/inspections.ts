@@ -28,11 +28,11 @@ export function getInspectionResult(answers: { result: string | null }[]): Inspe
   return answers.some(({ result }) => result === 'fail') ? 'fail' : 'pass';
 }
 
-/** "Toe boards on all open sides: missing on lift 3", one for each failed item. */
-export function listDefects(answers: ChecklistAnswer[]): string[] {
+/** "Missing on lift 3 (failed “Toe boards on all open sides”)", one for each failed item. */
+export function listDefects(answers: { result: string | null; text: string; note: string }[]): string[] {
   return answers
     .filter(({ result }) => result === 'fail')
-    .map(({ text, note }) => (note ? `${text}: ${note}` : text));
+    .map(({ text, note }) => (note ? `${note} (failed “${text}”)` : `Failed “${text}”`));
 }
 
 /** "Passed · 14 of 14", or "Failed · " and the first note. */

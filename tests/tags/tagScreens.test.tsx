@@ -153,6 +153,50 @@ test('a pass keeps a red tag red unless another colour is chosen', async () => {
   expect(screen.getByText(/T-1042: red, to/)).toBeOnTheScreen();
 });
 
+test('a pass on a phone that is known to be fast renews from the server date', async () => {
+  const phone = await renderApp({ records: createRecords(), link: 'tagInspection/tag-1' });
+  await setDeviceTime(phone, START_TIME_MS + 40 * DAY_MS);
+
+  await submitPass();
+
+  expect(screen.getByText('T-1042: green, to Wed 20 Jan')).toBeOnTheScreen();
+});
+
+test('a red made offline is shown as waiting on its tag', async () => {
+  await renderApp({ records: createRecords(), link: 'tagDetail/tag-1', isConnected: false });
+  await pressButton('Report unsafe');
+  await typeText('What is wrong?', 'Bent standard');
+
+  await pressButton('Turn tag red');
+
+  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('a scaffold is registered at the GPS position', async () => {
+  const phone = await renderApp({ link: 'scaffoldRegistration' });
+  phone.device.location.setPosition({ lat: -27.401, lng: 153.151 });
+  await typeText('Name', 'Drum D-9');
+  await pressButton('Use my position');
+  for (const label of ['Height', 'Length', 'Width']) await typeText(label, '4');
+
+  await pressButton('Register scaffold');
+
+  expect(phone.server.database.listRecords('scaffolds')).toMatchObject([
+    { name: 'Drum D-9', lat: -27.401, lng: 153.151, heightM: 4 },
+  ]);
+});
+
+test('a raised tag opens with its status', async () => {
+  await renderApp({ records: createRecords([]), link: 'scaffoldDetail/scaffold-1' });
+  await pressButton('Raise a tag');
+  await typeText('Tag code', 't-7');
+  for (const name of ['Yellow', 'Medium', 'Yes']) await selectChoice(name);
+
+  await pressButton('Raise tag');
+
+  expect(screen.getByText('Use with caution')).toBeOnTheScreen();
+});
+
 test('after an inspection, the nearest due tag is offered', async () => {
   const dueTag = (id: string) =>
     createTag({ id, code: id, scaffoldId: id, expiresAt: '2027-01-13' });

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SendStateBadge } from '@/components/common/SendState';
 import { AREAS } from '@/constants/areas';
 import { joinParts } from '@/domain/text';
+import { useSendState } from '@/hooks/useOutbox';
 import { useLoadState } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useTagStatuses } from '@/hooks/useTagStatus';
@@ -18,13 +19,14 @@ export function ScaffoldRow({ scaffold }: { scaffold: RecordOf<'scaffolds'> }): 
   const { openRoute, canOpenRoute } = useRouter();
   const status = useTagStatuses().getScaffoldStatus(id);
   const isReady = useLoadState('tags', 'scaffolds') === 'ready';
+  const isSent = useSendState('scaffolds', id) === 'sent';
   const openScaffold = (): void => openRoute('scaffoldDetail', { id });
   return (
     <ListRow
       title={name}
       subtitle={joinParts(isReady && STATUS_APPEARANCES[status].instruction, area, `${heightM} m`)}
       leading={isReady ? <StatusTile status={status} /> : <IconTile icon={AREAS.scaffolds.icon} />}
-      trailing={<SendStateBadge entity="scaffolds" id={id} />}
+      trailing={isSent ? undefined : <SendStateBadge entity="scaffolds" id={id} />}
       onPress={canOpenRoute('scaffoldDetail') ? openScaffold : undefined}
     />
   );

@@ -74,7 +74,7 @@ function InspectionDetail(props: { inspection: Inspection; isNew: boolean }): Re
           leading={<IconTile icon={icon} tone={tone} />}
           trailing={signatureUri && <SignatureImage mediaKey={signatureUri} height={32} />}
         />
-        {tag && <TagRow tag={tag} note="Now" />}
+        {tag && <TagRow tag={tag} detail="status now" />}
         {asset && (
           <AssetRow asset={asset} onPress={() => openRoute('assetDetail', { id: asset.id })} />
         )}

@@ -8,7 +8,6 @@ import { IconButton } from '@/components/common/IconButton';
 import { DetailRow } from '@/components/common/ListRow';
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
-import { SendStateNotice } from '@/components/common/SendState';
 import { Row } from '@/components/common/Stack';
 import { AREAS } from '@/constants/areas';
 import { isActive, type Tag } from '@/domain/tagStatus';
@@ -24,6 +23,7 @@ import { InspectionHistory } from '@/screens/inspections/components/InspectionHi
 import { LoadGate, STATUS_ENTITIES } from './components/LoadGate';
 import { ScaffoldActions } from './components/ScaffoldActions';
 import { TagFacts } from './components/TagFacts';
+import { TagSendStateNotice } from './components/TagSendStateNotice';
 import { TagStatusBanner } from './components/TagStatusBanner';
 import { UnappliedChangeNotices } from './components/UnappliedChangeNotices';
 import { useCopyAge } from './useCopyAge';
@@ -79,7 +79,7 @@ function TagDetail({ tag }: { tag: Tag }): ReactElement {
     >
       <TagStatusBanner scaffoldId={scaffoldId} tag={tag} />
       <UnappliedChangeNotices tagId={id} />
-      <SendStateNotice entity="tags" id={id} />
+      <TagSendStateNotice tagId={id} />
       <TagFacts tag={tag} />
       <ScaffoldActions tagCode={code} scaffoldId={scaffoldId} />
       <InspectionHistory field="scaffoldId" value={scaffoldId} />

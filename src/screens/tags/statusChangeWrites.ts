@@ -1,7 +1,8 @@
+import { v5 as deriveUuid } from 'uuid';
+
 import { isRelaxing } from '@/domain/tagEvents';
 import type { Tag, TagColour } from '@/domain/tagStatus';
 import type { Write } from '@/services/outbox/writeDefinition';
-import { v5 as deriveUuid } from 'uuid';
 
 interface StatusChangeRequest {
   /** The form's record id. Each write's id derives from it, so a resubmission reuses the ids. */

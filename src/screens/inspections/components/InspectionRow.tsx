@@ -5,6 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SendStateBadge } from '@/components/common/SendState';
 import { summarizeInspection, type Inspection } from '@/domain/inspections';
 import { joinParts } from '@/domain/text';
+import { useSendState } from '@/hooks/useOutbox';
 import { usePersonNames } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useDateFormats } from '@/hooks/useTime';
@@ -22,6 +23,7 @@ export function InspectionRow({ inspection, targetName }: Props): ReactElement {
   const { openRoute } = useRouter();
   const { formatDateTime } = useDateFormats();
   const getName = usePersonNames();
+  const isSent = useSendState('inspections', id) === 'sent';
   const { icon, tone } = ANSWER_APPEARANCES[result];
   return (
     <ListRow
@@ -32,7 +34,7 @@ export function InspectionRow({ inspection, targetName }: Props): ReactElement {
         getName(createdBy),
       )}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={<SendStateBadge entity="inspections" id={id} />}
+      trailing={isSent ? undefined : <SendStateBadge entity="inspections" id={id} />}
       onPress={() => openRoute('inspectionDetail', { id })}
     />
   );

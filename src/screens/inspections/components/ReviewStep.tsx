@@ -9,6 +9,7 @@ import { ChoiceField, type Choice } from '@/components/form/ChoiceField';
 import { PhotosField } from '@/components/form/PhotosField';
 import { SignatureField } from '@/components/form/SignatureField';
 import { TextField } from '@/components/form/TextField';
+import { listDefects } from '@/domain/inspections';
 import { formatCount } from '@/domain/text';
 import { addDays, formatDate } from '@/domain/time';
 import type { RecordForm } from '@/hooks/useRecordForm';
@@ -75,7 +76,7 @@ export function ReviewStep(props: Props): ReactElement {
   const { form, target, restrictionIds, consequence } = props;
   const { control } = form;
   const expiry = addDays(useToday(), useProject().inspectionIntervalDays);
-  const defects = form.getValues('answers').filter(({ result }) => result === 'fail');
+  const defects = listDefects(form.getValues('answers'));
   return (
     <>
       {defects.length > 0 ? (
@@ -83,7 +84,7 @@ export function ReviewStep(props: Props): ReactElement {
           tone="red"
           icon={CircleX}
           title={`Failed on ${formatCount(defects.length, 'item')}`}
-          message={[...defects.map(({ text, note }) => `${text}: ${note}`), consequence].join('\n')}
+          message={[...defects, consequence].join('\n')}
         />
       ) : (
         <Notice

@@ -29,7 +29,9 @@ export function getInspectionResult(answers: { result: string | null }[]): Inspe
 }
 
 /** "Missing on lift 3 (failed “Toe boards on all open sides”)", one for each failed item. */
-export function listDefects(answers: { result: string | null; text: string; note: string }[]): string[] {
+export function listDefects(
+  answers: { result: string | null; text: string; note: string }[],
+): string[] {
   return answers
     .filter(({ result }) => result === 'fail')
     .map(({ text, note }) => (note ? `${note} (failed “${text}”)` : `Failed “${text}”`));

@@ -29,7 +29,9 @@ export function AssetRow({ asset, onPress }: { asset: Asset; onPress(): void }):
   return (
     <ListRow
       title={name}
-      subtitle={lastInspectedAt ? `Last inspected: ${formatDay(lastInspectedAt)}` : 'Never inspected'}
+      subtitle={
+        lastInspectedAt ? `Last inspected: ${formatDay(lastInspectedAt)}` : 'Never inspected'
+      }
       leading={
         <IconTile
           icon={TARGET_ICONS[targetType]}

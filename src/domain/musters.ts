@@ -62,7 +62,7 @@ function omitWithdrawn(checkIns: CheckIn[]): CheckIn[] {
 
 /**
  * Returns the check-ins for `muster`, with those that the server has yet to match to it by time.
- * With no muster, returns the recent check-ins that no muster counts yet.
+ * With no muster, returns the recent check-ins that belong to no muster on the phone.
  */
 export function listCheckIns(
   checkIns: CheckIn[],
@@ -76,7 +76,8 @@ export function listCheckIns(
   const from = new Date(fromMs).toISOString();
   return omitWithdrawn(checkIns).filter(({ musterId, requestedMusterId, at }) => {
     if (muster && !isStored(muster) && requestedMusterId === muster.id) return true;
-    if (musterId) return resolveMusterId(musters, musterId) === muster?.id;
+    if (musterId && muster) return resolveMusterId(musters, musterId) === muster.id;
+    if (musterId && musters.has(musterId)) return false;
     return at >= from && (!muster?.endedAt || at <= muster.endedAt);
   });
 }

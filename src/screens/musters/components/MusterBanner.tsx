@@ -39,6 +39,7 @@ interface FrameProps {
   message: string;
   /** The route that a press on the text opens. */
   routeName: 'musterHeadcount' | 'musterCheckIn' | 'outbox';
+  musterId?: string;
   children: ReactNode;
 }
 
@@ -49,7 +50,9 @@ function BannerFrame({ tone, icon: Icon, title, message, ...props }: FrameProps)
     <Row role="alert" aria-live="assertive" style={[styles.banner, { backgroundColor: solid }]}>
       <Touchable
         aria-label={`${title}. ${message}`}
-        onPress={() => navigation.dispatch(CommonActions.navigate(props.routeName))}
+        onPress={() =>
+          navigation.dispatch(CommonActions.navigate(props.routeName, { id: props.musterId }))
+        }
         style={styles.summary}
       >
         <Icon color={onSolid} size={24} />
@@ -98,14 +101,19 @@ function ActiveBanner({ muster }: { muster: Muster }): ReactElement {
   const checkIn = useOwnCheckIn(muster);
   const appearance = checkIn && CHECK_IN_APPEARANCES[getCheckInStatus(checkIn)];
   const formatCallTime = formatDay(muster.calledAt) === 'Today' ? formatTime : formatDateTime;
-  const alert = {
-    tone: appearance?.tone ?? 'red',
+  const alert: Pick<FrameProps, 'tone' | 'icon' | 'title' | 'message'> = {
+    // A green banner could be read as the all clear.
+    tone: appearance?.tone === 'green' ? 'neutral' : (appearance?.tone ?? 'red'),
     icon: appearance?.icon ?? Siren,
     title: formatMusterTitle(muster),
     message: appearance?.title ?? `Called ${formatCallTime(muster.calledAt)}`,
   };
   return (
-    <BannerFrame {...(isStored(muster) ? alert : NOT_ALERTED)} routeName={routeName}>
+    <BannerFrame
+      {...(isStored(muster) ? alert : NOT_ALERTED)}
+      routeName={routeName}
+      musterId={muster.id}
+    >
       {checkIn ? (
         <BannerButton
           label="Details"

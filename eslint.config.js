@@ -82,6 +82,31 @@ module.exports = defineConfig(
     [...UI_LAYERS, 'stores', 'services', 'runtime', 'device'],
     ['react', 'react-native'],
   ),
+  // Voice opens forms and never submits one, so it has no way to the outbox.
+  {
+    files: ['src/voice/**', 'src/screens/voice/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '(^|/)(services/|stores/|runtime/|useOutbox|useRecordForm|useDraft)',
+              message: 'Voice code only opens forms. It must not reach the outbox or a draft.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(Identifier[name="outboxService"], Literal[value="outboxService"], ObjectPattern > Property[key.name="outbox"], MemberExpression[property.name="outbox"])',
+          message: "Voice code only opens forms. It must not use the runtime's outbox.",
+        },
+      ],
+    },
+  },
   {
     files: ['src/device/native/**'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV_CODE] }] },

@@ -1,6 +1,6 @@
 import type { Clock, FileStore } from '@/device/types';
 import type { ApiClient, ApiRequest, ApiResponse } from '@/services/api/apiClient';
-import type { EntityName, User, WritableEntityName } from '@/types/api';
+import type { EntityName, Schemas, User, WritableEntityName } from '@/types/api';
 
 import openApi from '../../server/openapi.json';
 import type { BackingStore } from './backingStore';
@@ -111,6 +111,10 @@ export class FakeServer {
       this.signedInUserIds.delete(user.id);
       return { status: 204, body: '' };
     }
+    if (request.expectedEpoch && request.expectedEpoch !== this.syncEpoch) {
+      return createError(412, 'sync_epoch_changed');
+    }
+    if (path === '/writes') return this.applyBatch(body as Schemas['BatchRequest'], user);
     if (idempotencyKey) {
       return this.database.applyWrite({
         entity: (path.endsWith('/checkins') ? 'muster-check-ins' : entity) as WritableEntityName,
@@ -122,6 +126,23 @@ export class FakeServer {
     if (!id) return this.listPage(entity, request.query ?? {});
     const record = this.database.listRecords(entity).find((candidate) => candidate.id === id);
     return record ? createSuccess(record) : createError(404, 'not_found');
+  }
+
+  /** `interceptRequest` sees each write as the PUT that it stands for. */
+  private applyBatch({ writes }: Schemas['BatchRequest'], user: User): ApiResponse {
+    const storedKeys = new Set<string>();
+    let isStopped = false;
+    const results = writes.map(({ idempotencyKey, entity, id, body, dependsOn = [] }) => {
+      if (isStopped || !dependsOn.every((key) => storedKeys.has(key))) {
+        return { idempotencyKey, ...createError(424, 'not_attempted') };
+      }
+      const request: ApiRequest = { method: 'PUT', path: `/${entity}/${id}`, idempotencyKey, body };
+      const response = this.interceptRequest?.(request) ?? this.handleRequest(request, user);
+      if (response.status === 200) storedKeys.add(idempotencyKey);
+      isStopped = response.status >= 500;
+      return { idempotencyKey, ...response };
+    });
+    return createSuccess({ results });
   }
 
   private getHighestRevision(entity: EntityName): number {

@@ -89,7 +89,7 @@ export class FaultyApiClient implements ApiClient {
     }
     if (fault === 'serverError') return { status: 503, body: 'Service Unavailable' };
     if (fault === 'loginPage') return { status: 200, body: '<html>Guest Wi-Fi</html>' };
-    if (fault === 'refuseWrites' && request.idempotencyKey) {
+    if (fault === 'refuseWrites' && (request.idempotencyKey || request.path === '/writes')) {
       return { status: 422, body: { code: 'unknown_reference', detail: 'refused by a fault' } };
     }
     if (fault === 'delay') {

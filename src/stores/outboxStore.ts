@@ -14,15 +14,17 @@ export interface OutboxChange {
   otherChanges?: StorageChanges;
 }
 
+type GetProgress = (latestItem: OutboxItem) => Partial<OutboxItem>;
+
 export interface OutboxStore extends StoreApi<{ items: OutboxItem[] }> {
   load(): Promise<void>;
   /** Stores the change, then applies it in memory. Rejects, changing nothing, if storage fails. */
   commit(getChange: (items: OutboxItem[]) => OutboxChange): Promise<OutboxChange>;
   /**
-   * Records the progress of a send, in memory even if storage fails: after a restart the item is
-   * sent again under the same key. Resolves to undefined if the item no longer exists.
+   * Records the progress of a send, in memory even if storage fails: after a restart the items are
+   * sent again under the same keys. Resolves to the updated items that still exist.
    */
-  updateProgress(itemId: string, changes: Partial<OutboxItem>): Promise<OutboxItem | undefined>;
+  updateProgress(items: OutboxItem[], getChanges: GetProgress): Promise<OutboxItem[]>;
 }
 
 function getItemKey({ userId, id }: OutboxItem): string {
@@ -68,14 +70,16 @@ export function createOutboxStore(storage: VersionedStorage): OutboxStore {
         applyChange(change);
         return change;
       }),
-    updateProgress: (itemId, changes) =>
+    updateProgress: (items, getChanges) =>
       runExclusive(async () => {
-        const item = store.getState().items.find(({ id }) => id === itemId);
-        if (!item) return undefined;
-        const updatedItem = { ...item, ...changes };
-        applyChange({ saved: [updatedItem] });
-        await storeChange({ saved: [updatedItem] }).catch(() => undefined);
-        return updatedItem;
+        const itemIds = new Set(items.map(({ id }) => id));
+        const saved = store
+          .getState()
+          .items.filter(({ id }) => itemIds.has(id))
+          .map((item) => ({ ...item, ...getChanges(item) }));
+        applyChange({ saved });
+        await storeChange({ saved }).catch(() => undefined);
+        return saved;
       }),
   };
 }

@@ -7,6 +7,7 @@ from putlog.live.router import router as live_router
 from putlog.media.router import router as media_router
 from putlog.musters.router import router as musters_router
 from putlog.projects.router import router as projects_router
+from putlog.records.batch import router as batch_router
 from putlog.records.history import router as history_router
 from putlog.records.router import create_entity_router
 from putlog.registry import ENTITIES
@@ -21,6 +22,7 @@ def create_api_router() -> APIRouter:
     router.include_router(accounts_router)
     router.include_router(projects_router)
     router.include_router(history_router)
+    router.include_router(batch_router)
     router.include_router(media_router)
     router.include_router(live_router)
     router.include_router(musters_router)

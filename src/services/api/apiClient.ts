@@ -7,6 +7,8 @@ export interface ApiRequest {
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
   idempotencyKey?: string;
+  /** The server refuses the write if a restore has changed its sync epoch from this one. */
+  expectedEpoch?: string;
 }
 
 export interface ApiResponse {

@@ -32,14 +32,18 @@ export function createHttpApiClient(baseUrl: string, files: FileStore): ApiClien
   }
 
   return {
-    send: ({ method, path, query, body, idempotencyKey }, accessToken) =>
+    send: ({ method, path, query, body, idempotencyKey, expectedEpoch }, accessToken) =>
       sendRequest({
         method,
         url: path,
         params: query,
         data: body,
         timeout: query?.limit ? PAGE_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
-        headers: { ...getAuthorizationHeader(accessToken), 'Idempotency-Key': idempotencyKey },
+        headers: {
+          ...getAuthorizationHeader(accessToken),
+          'Idempotency-Key': idempotencyKey,
+          'If-Sync-Epoch': expectedEpoch,
+        },
       }),
 
     async uploadMedia(key, accessToken) {

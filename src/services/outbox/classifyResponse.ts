@@ -11,8 +11,8 @@ export type SendOutcome =
   | { type: 'conflict'; error: SendError; serverRecord: ServerRecord }
   | { type: 'error'; error: SendError };
 
-/** 401 reaches this point only after a successful refresh, so it did not refuse the record. */
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+/** None refuses the record: 401 arrives only after a successful refresh, and 412 after a restore. */
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 412, 429];
 
 /** A request that threw got no answer about the record, so it is always retried. */
 export function classifySendError(error: unknown): SendError {

@@ -9,13 +9,8 @@ import type { SessionStore } from '@/stores/sessionStore';
 
 import { redirectDependents, replaceId } from './conflicts';
 import { createItem } from './createItem';
-import {
-  getItemRecordKey,
-  getRecordKey,
-  isRejected,
-  UNATTEMPTED_STATE,
-  type OutboxItem,
-} from './outboxItem';
+import { getItemRecordKey, getRecordKey, UNATTEMPTED_STATE, type OutboxItem } from './outboxItem';
+import { buildQueue } from './queue';
 import type { Sender } from './sender';
 import { CONFIRMATION_EXPIRED } from './transmitter';
 import type { Write } from './writeDefinition';
@@ -43,6 +38,13 @@ interface Dependencies {
   sender: Sender;
 }
 
+/** Returns the `candidates` that the server cannot have stored: unattempted, rejected or held. */
+function listReplaceableItems(items: OutboxItem[], candidates: OutboxItem[]): OutboxItem[] {
+  if (candidates.length === 0) return [];
+  const heldItems = buildQueue(items).flatMap(({ item, isHeld }) => (isHeld ? [item] : []));
+  return candidates.filter((item) => item.attempts === 0 || heldItems.includes(item));
+}
+
 export function createOutboxService(dependencies: Dependencies): OutboxService {
   const { clock, session, outbox, drafts, cache, sender } = dependencies;
   const getTimestamp = (): string => new Date(clock.now()).toISOString();
@@ -54,7 +56,7 @@ export function createOutboxService(dependencies: Dependencies): OutboxService {
 
     const submissionId = draft?.id ?? createUuid();
     const earlierItems = items.filter((item) => item.submissionId === submissionId);
-    const replacedItems = earlierItems.filter((item) => isRejected(item) || item.attempts === 0);
+    const replacedItems = listReplaceableItems(items, earlierItems);
     const retainedKeys = earlierItems
       .filter((item) => !replacedItems.includes(item))
       .map(getItemRecordKey);

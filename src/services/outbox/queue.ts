@@ -71,6 +71,25 @@ export function selectNormalItem(
   return undefined;
 }
 
+/**
+ * Returns `firstItem` and the items that can follow it in one request, in order. An item may depend
+ * on earlier items of the batch. The batch ends before the first item that `canJoin` refuses.
+ */
+export function selectBatch(
+  queue: QueueEntry[],
+  firstItem: OutboxItem,
+  canJoin: (item: OutboxItem, batchSize: number) => boolean,
+): QueueEntry[] {
+  const batch = new Set<QueueEntry>();
+  for (const entry of queue.slice(queue.findIndex(({ item }) => item === firstItem))) {
+    if (entry.priority > PRIORITY.normal || entry.isHeld) continue;
+    if (!entry.dependencies.every((dependency) => batch.has(dependency))) continue;
+    if (!canJoin(entry.item, batch.size)) break;
+    batch.add(entry);
+  }
+  return [...batch];
+}
+
 export function selectUploadItem(
   items: OutboxItem[],
   isWaiting: IsWaiting,

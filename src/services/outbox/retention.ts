@@ -6,19 +6,17 @@ import { UNATTEMPTED_STATE } from './outboxItem';
 
 export const SENT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Returns items acknowledged under another sync epoch to pending, and whether there were any. */
-export async function requeueForEpoch(outbox: OutboxStore, syncEpoch: string): Promise<boolean> {
-  const { saved = [] } = await outbox.commit((items) => ({
-    saved: items
-      .filter(({ receipt }) => receipt && receipt.syncEpoch !== syncEpoch)
-      .map((item) => ({
-        ...item,
-        ...UNATTEMPTED_STATE,
-        attempts: item.attempts,
-        uploads: item.uploads.map(({ key }) => ({ key, isSent: false })),
-      })),
+/** Returns the items that were acknowledged under another sync epoch to pending. */
+export async function requeueForEpoch(outbox: OutboxStore, syncEpoch: string): Promise<void> {
+  const staleItems = outbox
+    .getState()
+    .items.filter(({ receipt }) => receipt && receipt.syncEpoch !== syncEpoch);
+  if (staleItems.length === 0) return;
+  await outbox.updateProgress(staleItems, ({ attempts, uploads }) => ({
+    ...UNATTEMPTED_STATE,
+    attempts,
+    uploads: uploads.map(({ key }) => ({ key, isSent: false })),
   }));
-  return saved.length > 0;
 }
 
 /** `serverTimeMs` is used because a device clock set forward would remove items early. */

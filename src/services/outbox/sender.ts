@@ -9,7 +9,14 @@ import type { RecordReader } from '@/types/api';
 import { createBackoff, getRetryDelayMs, PRIORITY_RETRY_DELAY_MS } from './backoff';
 import { getWriteDefinition } from './definitions';
 import { FAILED_ATTEMPT_COUNT, type OutboxItem, type SendError } from './outboxItem';
-import { buildQueue, selectNormalItem, selectPriorityItem, selectUploadItem } from './queue';
+import {
+  buildQueue,
+  selectNormalItem,
+  selectPriorityItem,
+  selectUploadItem,
+  type QueueEntry,
+} from './queue';
+import { MAX_BATCH_SIZE, MIN_BATCH_SIZE, planBatch } from './requests';
 import type { Transmitter } from './transmitter';
 import { PRIORITY } from './writeDefinition';
 
@@ -38,44 +45,90 @@ export function createSender(dependencies: Dependencies): Sender {
   const { clock, session, status, outbox, transmitter, getRecords } = dependencies;
   const normalBackoff = createBackoff(clock, dispatchItems);
   const priorityBackoff = createBackoff(clock, dispatchItems);
-  const itemIdsInFlight = new Map<QueueName, string>();
+  const itemIdsInFlight = new Map<QueueName, Set<string>>();
+  let batchSizeLimit = MAX_BATCH_SIZE;
   let isRunning = false;
 
   async function recordError(name: QueueName, item: OutboxItem, error: SendError): Promise<void> {
     if (error.code === SESSION_EXPIRED) {
-      await outbox.updateProgress(item.id, { state: 'pending' });
+      await outbox.updateProgress([item], () => ({ state: 'pending' }));
       return;
     }
     if (error.isTransient && isRunning) {
       if (name === 'priority') priorityBackoff.delayItem(item.id, PRIORITY_RETRY_DELAY_MS);
       else normalBackoff.delayItem(item.id, getRetryDelayMs(item.attempts));
     }
-    const isExhausted = name !== 'upload' && item.attempts >= FAILED_ATTEMPT_COUNT;
-    const state = !error.isTransient || isExhausted ? 'failed' : 'pending';
-    await outbox.updateProgress(item.id, { state, attempts: item.attempts, lastError: error });
-  }
-
-  async function attemptItem(name: QueueName, { id, attempts }: OutboxItem): Promise<void> {
     const isUpload = name === 'upload';
-    // An upload's first attempt is counted with its record, so only failures add to the count.
-    const item = await outbox.updateProgress(
-      id,
-      isUpload ? {} : { state: 'sending', attempts: attempts + 1 },
-    );
-    if (!item) return;
-    const error = await (isUpload ? transmitter.sendNextFile(item) : transmitter.sendRecord(item));
-    if (!error) return;
-    await recordError(name, item, error);
-    if (isUpload) await outbox.updateProgress(id, { attempts: attempts + 1 });
+    const isExhausted = !isUpload && item.attempts >= FAILED_ATTEMPT_COUNT;
+    await outbox.updateProgress([item], ({ attempts }) => ({
+      state: !error.isTransient || isExhausted ? 'failed' : 'pending',
+      // An upload's first attempt is counted with its record, so only failures add to the count.
+      attempts: isUpload ? attempts + 1 : attempts,
+      lastError: error,
+    }));
   }
 
-  function startAttempt(name: QueueName, item: OutboxItem | undefined): void {
-    if (!item) return;
-    itemIdsInFlight.set(name, item.id);
-    void attemptItem(name, item).finally(() => {
+  const markSending = (items: OutboxItem[]): Promise<OutboxItem[]> =>
+    outbox.updateProgress(items, ({ attempts }) => ({ state: 'sending', attempts: attempts + 1 }));
+
+  async function attemptRecord(name: QueueName, selectedItem: OutboxItem): Promise<void> {
+    const [item] = await markSending([selectedItem]);
+    const error = item && (await transmitter.sendRecord(item));
+    if (error) await recordError(name, item, error);
+  }
+
+  async function attemptUpload(item: OutboxItem): Promise<void> {
+    const error = await transmitter.sendNextFile(item);
+    if (error) await recordError('upload', item, error);
+  }
+
+  /** Returns `items` to pending. The server did not attempt them, so the attempt is not counted. */
+  async function undoAttempt(items: OutboxItem[]): Promise<void> {
+    await outbox.updateProgress(items, ({ attempts }) => ({
+      state: 'pending',
+      attempts: attempts - 1,
+    }));
+  }
+
+  async function attemptBatch(selectedBatch: QueueEntry[]): Promise<void> {
+    const items = await markSending(selectedBatch.map(({ item }) => item));
+    const [firstItem] = items;
+    // The user discarded or replaced an item after the batch was selected.
+    if (!firstItem || items.length < selectedBatch.length) return undoAttempt(items);
+
+    const outcome = await transmitter.sendBatch(
+      selectedBatch.map((entry, index) => ({ ...entry, item: items[index] ?? entry.item })),
+    );
+    if (outcome.type === 'answered') {
+      batchSizeLimit = Math.min(2 * batchSizeLimit, MAX_BATCH_SIZE);
+      for (const { item, error } of outcome.errors) await recordError('normal', item, error);
+      return undoAttempt(outcome.unattemptedItems);
+    }
+    // A smaller request may fit a weak signal, or a proxy's limit.
+    batchSizeLimit = Math.floor(items.length / 2);
+    // Any of the items may be stored, so each keeps one attempt. The first carries the backoff.
+    await outbox.updateProgress(items, () => ({ state: 'pending', attempts: 1 }));
+    if (outcome.error.isTransient) {
+      await recordError('normal', { ...firstItem, attempts: 1 }, outcome.error);
+    }
+  }
+
+  function startAttempt(name: QueueName, items: OutboxItem[], attempt: () => Promise<void>): void {
+    itemIdsInFlight.set(name, new Set(items.map(({ id }) => id)));
+    void attempt().finally(() => {
       itemIdsInFlight.delete(name);
       dispatchItems();
     });
+  }
+
+  function startNormalAttempt(queue: QueueEntry[], item: OutboxItem): void {
+    const batch = planBatch(queue, item, batchSizeLimit);
+    if (batch.length >= MIN_BATCH_SIZE) {
+      const items = batch.map((entry) => entry.item);
+      startAttempt('normal', items, () => attemptBatch(batch));
+    } else {
+      startAttempt('normal', [item], () => attemptRecord('normal', item));
+    }
   }
 
   function dispatchItems(): void {
@@ -84,22 +137,24 @@ export function createSender(dependencies: Dependencies): Sender {
     const items = outbox
       .getState()
       .items.filter((item) => item.state !== 'sent' && !expiredUserIds.includes(item.userId));
-    const isInFlight = (id: string): boolean => [...itemIdsInFlight.values()].includes(id);
+    const isInFlight = (id: string): boolean =>
+      [...itemIdsInFlight.values()].some((itemIds) => itemIds.has(id));
     const isPriorityWaiting = (id: string): boolean =>
       isInFlight(id) || priorityBackoff.isWaiting(id);
     const isNormalWaiting = (id: string): boolean => isInFlight(id) || normalBackoff.isWaiting(id);
 
     if (itemIdsInFlight.has('priority')) return;
     const queue = buildQueue(items, (item) => getItemPriority(item, getRecords));
-    startAttempt('priority', selectPriorityItem(queue, isPriorityWaiting));
-    // On a weak signal, a high-priority item gets the whole connection.
-    if (itemIdsInFlight.has('priority')) return;
-    if (!itemIdsInFlight.has('normal')) {
-      startAttempt('normal', selectNormalItem(queue, isNormalWaiting));
+    const priorityItem = selectPriorityItem(queue, isPriorityWaiting);
+    if (priorityItem) {
+      // On a weak signal, a high-priority item gets the whole connection.
+      startAttempt('priority', [priorityItem], () => attemptRecord('priority', priorityItem));
+      return;
     }
-    if (!itemIdsInFlight.has('upload')) {
-      startAttempt('upload', selectUploadItem(items, isNormalWaiting));
-    }
+    const normalItem = !itemIdsInFlight.has('normal') && selectNormalItem(queue, isNormalWaiting);
+    if (normalItem) startNormalAttempt(queue, normalItem);
+    const uploadItem = !itemIdsInFlight.has('upload') && selectUploadItem(items, isNormalWaiting);
+    if (uploadItem) startAttempt('upload', [uploadItem], () => attemptUpload(uploadItem));
   }
 
   function clearBackoffs(): void {
@@ -119,6 +174,7 @@ export function createSender(dependencies: Dependencies): Sender {
       };
     },
     retryNow() {
+      batchSizeLimit = MAX_BATCH_SIZE;
       clearBackoffs();
       dispatchItems();
     },

@@ -1,15 +1,17 @@
-/** One attempt to send a record or a file, and the item's resulting state. */
+/** One attempt to send a record, a batch or a file, and each item's resulting state. */
 import type { Clock, FileStore } from '@/device/types';
-import type { ApiClient, ApiRequest } from '@/services/api/apiClient';
+import type { ApiClient, ApiRequest, ApiResponse } from '@/services/api/apiClient';
 import type { AuthorizedApi } from '@/services/api/authorizedApi';
 import type { CacheStore } from '@/stores/cacheStore';
 import type { OutboxStore } from '@/stores/outboxStore';
-import type { RecordEnvelope } from '@/types/api';
+import type { RecordEnvelope, Schemas } from '@/types/api';
 
 import { classifyResponse, classifySendError } from './classifyResponse';
 import { mergeIntoConflict } from './conflicts';
 import { getWriteDefinition } from './definitions';
 import type { OutboxItem, SendError } from './outboxItem';
+import type { QueueEntry } from './queue';
+import { buildBatchRequest, buildRecordRequest, hasResultForEach, NOT_ATTEMPTED } from './requests';
 import { requeueForEpoch } from './retention';
 
 export const CONFIRMATION_EXPIRED = 'confirmation_expired';
@@ -17,7 +19,22 @@ export const CONFIRMATION_EXPIRED = 'confirmation_expired';
 /** Each method records a success or a Conflict itself, and returns any other error. */
 export interface Transmitter {
   sendRecord(item: OutboxItem): Promise<SendError | null>;
+  sendBatch(batch: QueueEntry[]): Promise<BatchOutcome>;
   sendNextFile(item: OutboxItem): Promise<SendError | null>;
+}
+
+export type BatchOutcome =
+  | { type: 'answered'; errors: ItemError[]; unattemptedItems: OutboxItem[] }
+  | { type: 'error'; error: SendError };
+
+export interface ItemError {
+  item: OutboxItem;
+  error: SendError;
+}
+
+interface ItemResponse {
+  item: OutboxItem;
+  response: ApiResponse;
 }
 
 export interface TransmitterDependencies {
@@ -29,16 +46,6 @@ export interface TransmitterDependencies {
   cache: CacheStore;
 }
 
-function buildRequest(item: OutboxItem, sentAt: string): ApiRequest {
-  const { entity, recordId: id, projectId, payload, baseRevision, createdAt } = item;
-  const endpoint = getWriteDefinition(entity).getEndpoint?.(payload, projectId);
-  return {
-    ...(endpoint ?? { method: 'PUT', path: `/${entity}/${id}` }),
-    idempotencyKey: item.id,
-    body: { ...payload, id, projectId, baseRevision, deviceTime: createdAt, sentAt },
-  };
-}
-
 function getUploadState(uploads: OutboxItem['uploads']): OutboxItem['state'] {
   return uploads.every((upload) => upload.isSent) ? 'sent' : 'pending';
 }
@@ -46,41 +53,94 @@ function getUploadState(uploads: OutboxItem['uploads']): OutboxItem['state'] {
 export function createTransmitter(dependencies: TransmitterDependencies): Transmitter {
   const { clock, files, apiClient, api, outbox, cache } = dependencies;
 
+  const getTimestamp = (): string => new Date(clock.now()).toISOString();
+
+  async function sendWrites(userId: string, request: ApiRequest): Promise<ApiResponse> {
+    // Without the precondition, an edit could be stored before an older one that a restore removed.
+    const sentItem = outbox.getState().items.find(({ receipt }) => receipt?.syncEpoch);
+    const expectedEpoch = sentItem?.receipt?.syncEpoch;
+    const response = await api.send(userId, { ...request, expectedEpoch });
+    if (response.syncEpoch) await requeueForEpoch(outbox, response.syncEpoch);
+    return response;
+  }
+
+  async function recordReceipts(
+    records: Map<OutboxItem, RecordEnvelope>,
+    { syncEpoch = '', serverTime = getTimestamp() }: ApiResponse,
+  ): Promise<void> {
+    const entries = [...records];
+    for (const entity of new Set(entries.map(([item]) => item.entity))) {
+      const group = entries.filter(([item]) => item.entity === entity);
+      const groupRecords = group.map(([, record]) => record);
+      if (group[0]) await cache.addRecords(group[0][0], entity, groupRecords);
+    }
+    const revisions = new Map(entries.map(([item, record]) => [item.id, record.revision]));
+    await outbox.updateProgress([...records.keys()], ({ id, uploads }) => ({
+      state: getUploadState(uploads),
+      attempts: 1,
+      lastError: null,
+      receipt: { revision: revisions.get(id) ?? 0, syncEpoch, at: serverTime },
+    }));
+  }
+
+  /** The items belong to one user and project. `envelope` is the HTTP response that held theirs. */
+  async function recordResponses(
+    itemResponses: ItemResponse[],
+    envelope: ApiResponse,
+  ): Promise<ItemError[]> {
+    const records = new Map<OutboxItem, RecordEnvelope>();
+    const errors: ItemError[] = [];
+    for (const { item, response } of itemResponses) {
+      const outcome = classifyResponse(response, (body) => body.id === item.recordId);
+      if (outcome.type === 'acknowledged') {
+        records.set(item, outcome.body as RecordEnvelope);
+      } else if (outcome.type === 'error') {
+        errors.push({ item, error: outcome.error });
+      } else {
+        await cache.addRecords(item, item.entity, [outcome.serverRecord]);
+        await outbox
+          .commit((items) =>
+            items.some(({ id }) => id === item.id)
+              ? mergeIntoConflict(items, item, outcome.error, outcome.serverRecord)
+              : {},
+          )
+          .catch((error) => errors.push({ item, error: classifySendError(error) }));
+      }
+    }
+    await recordReceipts(records, envelope);
+    return errors;
+  }
+
   async function sendRecord(item: OutboxItem): Promise<SendError | null> {
     const maxUnsentMs = getWriteDefinition(item.entity).getMaxUnsentMs?.(item.payload) ?? Infinity;
     if (Math.abs(clock.now() - Date.parse(item.createdAt)) > maxUnsentMs) {
       const detail = `item ${item.id} is older than ${maxUnsentMs} ms`;
       return { code: CONFIRMATION_EXPIRED, detail, isTransient: false };
     }
+    const response = await sendWrites(item.userId, buildRecordRequest(item, getTimestamp()));
+    const [itemError] = await recordResponses([{ item, response }], response);
+    return itemError?.error ?? null;
+  }
 
-    const sentAt = new Date(clock.now()).toISOString();
-    const response = await api.send(item.userId, buildRequest(item, sentAt));
-    const { syncEpoch = '', serverTime = sentAt } = response;
-    const outcome = classifyResponse(response, (body) => body.id === item.recordId);
-    const isRestored = syncEpoch !== '' && (await requeueForEpoch(outbox, syncEpoch));
+  async function sendBatch(batch: QueueEntry[]): Promise<BatchOutcome> {
+    const items = batch.map(({ item }) => item);
+    const userId = items[0]?.userId ?? '';
+    const response = await sendWrites(userId, buildBatchRequest(batch, getTimestamp()));
+    const outcome = classifyResponse(response, (body) => hasResultForEach(body, items));
+    if (outcome.type !== 'acknowledged') return { type: 'error', error: outcome.error };
 
-    if (outcome.type === 'acknowledged') {
-      const record = outcome.body as RecordEnvelope;
-      await cache.addRecords(item, item.entity, [record]);
-      await outbox.updateProgress(item.id, {
-        state: getUploadState(item.uploads),
-        attempts: 1,
-        lastError: null,
-        receipt: { revision: record.revision, syncEpoch, at: serverTime },
-      });
-      return null;
-    }
-    // After a restore, the refusal can be due to a record that is about to be sent again.
-    if (isRestored) return { ...outcome.error, isTransient: true };
-    if (outcome.type === 'error') return outcome.error;
-
-    await cache.addRecords(item, item.entity, [outcome.serverRecord]);
-    await outbox.commit((items) =>
-      items.some(({ id }) => id === item.id)
-        ? mergeIntoConflict(items, item, outcome.error, outcome.serverRecord)
-        : {},
+    const { results } = outcome.body as Schemas['BatchResponse'];
+    const itemResponses = results.flatMap((result, index) =>
+      items[index] ? [{ item: items[index], response: result }] : [],
     );
-    return null;
+    const isAttempted = (entry: ItemResponse): boolean => entry.response.status !== NOT_ATTEMPTED;
+    return {
+      type: 'answered',
+      errors: await recordResponses(itemResponses.filter(isAttempted), response),
+      unattemptedItems: itemResponses
+        .filter((entry) => !isAttempted(entry))
+        .map(({ item }) => item),
+    };
   }
 
   async function sendNextFile(item: OutboxItem): Promise<SendError | null> {
@@ -109,6 +169,8 @@ export function createTransmitter(dependencies: TransmitterDependencies): Transm
 
   return {
     sendRecord: (item) => sendRecord(item).catch(classifySendError),
+    sendBatch: (batch) =>
+      sendBatch(batch).catch((error) => ({ type: 'error', error: classifySendError(error) })),
     sendNextFile: (item) => sendNextFile(item).catch(classifySendError),
   };
 }

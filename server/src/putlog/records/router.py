@@ -2,11 +2,12 @@
 
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Header, Query, Response
+from fastapi import APIRouter, Depends, Header, Query, Response
 from pydantic import Field
 
 from putlog.accounts.dependencies import CurrentCaller
 from putlog.database import RequestSession
+from putlog.errors import ApiError
 from putlog.records.entity import AnyEntity, WritableEntity
 from putlog.records.reading import build_range_filter, get_readable_record, list_records
 from putlog.records.schemas import Page, RecordWrite
@@ -28,6 +29,16 @@ class ListQuery(ApiModel):
     filter_field: ShortText | None = None
     filter_from: ShortText = ""
     filter_to: ShortText = ""
+
+
+async def check_sync_epoch(
+    caller: CurrentCaller,
+    expected_epoch: Annotated[ShortText | None, Header(alias="If-Sync-Epoch")] = None,
+) -> None:
+    """Refuse a write from a phone that must first resend what a restore has removed."""
+    if expected_epoch not in (None, caller.sync_epoch):
+        detail = f"If-Sync-Epoch is not the current epoch, {caller.sync_epoch}"
+        raise ApiError(412, "sync_epoch_changed", detail)
 
 
 def create_entity_router(entity: AnyEntity) -> APIRouter:
@@ -89,5 +100,8 @@ def add_put_route(router: APIRouter, entity: WritableEntity[Any, Any]) -> None:
     # FastAPI reads the request model from the annotation, which differs for each entity.
     put_entity_record.__annotations__["payload"] = entity.write_schema
     router.put(
-        "/{id}", name=f"put_{entity.table.__tablename__}", response_model=entity.read_schema
+        "/{id}",
+        name=f"put_{entity.table.__tablename__}",
+        response_model=entity.read_schema,
+        dependencies=[Depends(check_sync_epoch)],
     )(put_entity_record)

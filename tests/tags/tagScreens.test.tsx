@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { RecordOf } from '@/types/api';
@@ -219,4 +219,17 @@ test('the Home tile opens the tags that it counts', async () => {
   await pressButton(/^Tags: 1 expiring/);
 
   expect(screen.getAllByText(/^T-/).map((row) => row.props.children)).toEqual(['T-1042 · E-101']);
+});
+
+test('an inspection report is shared as a PDF without signal', async () => {
+  const records = createRecords();
+  const phone = await renderApp({ records, link: 'tagInspection/tag-1', isConnected: false });
+  await submitPass();
+
+  await pressButton('Share report');
+
+  await waitFor(
+    () => expect(phone.device.sharing.shares).toMatchObject([{ mimeType: 'application/pdf' }]),
+    { timeout: 20_000 },
+  );
 });

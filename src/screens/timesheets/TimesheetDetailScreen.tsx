@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactElement } from 'react';
 
@@ -70,7 +70,7 @@ function TimesheetDetail({ timesheet }: { timesheet: Timesheet }): ReactElement 
         useRecord('shifts', shiftId)?.name,
       )}
       isScrollable={false}
-      actions={<IconButton icon={RotateCcw} label="History" onPress={openHistory} />}
+      actions={<IconButton icon={History} label="History" onPress={openHistory} />}
       footer={
         canOpenRoute('timesheet') && (
           <Button

@@ -9,7 +9,7 @@ import { CONDITION_WORDS } from './vocabulary/components';
 import { createWordSet } from './vocabulary/lists';
 
 /** Later text is not searched for commands or values, which bounds the time of a parse. */
-const MAX_ANALYSED_LENGTH = 600;
+const MAX_ANALYSED_LENGTH = 1000;
 const ARTICLES = createWordSet('the a an');
 const OPAQUE_KINDS = createWordSet('person scaffold asset workPack tag');
 /** Still matched inside a value: "3 damaged ledgers", "harness inspection number 22". */

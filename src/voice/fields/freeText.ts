@@ -73,10 +73,15 @@ export function findTextSpan(
   if (intent === 'threadMessage') return findMessageSpan(utterance, usedSpans);
 
   const runs = listUnusedRuns(utterance, usedSpans, textStart ?? 0);
-  if (textStart !== undefined && runs.length > 0) return runs[0];
   const commandEnd = Math.min(...usedSpans.map(({ end }) => end));
   const countContentWords = ({ start, end }: Span): number =>
     tokens.slice(start, end).filter(({ text }) => !isCommandWord(text)).length;
+  if (textStart !== undefined && runs.length > 0) {
+    return runs.find((run) => countContentWords(run) > 0) ?? runs[0];
+  }
+  // A stray remark must not become a hazard, or replace the scope of an existing work pack.
+  const isNewWorkPack = tokens.some(({ text }) => /^(new|create)$/.test(text));
+  if (intent === 'hazardAssessment' || (intent === 'workPack' && !isNewWorkPack)) return undefined;
   // Words before the command are usually small talk, except for a tag's reason.
   const eligible = runs.filter((run) =>
     run.start >= commandEnd

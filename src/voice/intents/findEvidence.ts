@@ -56,6 +56,10 @@ export function findEvidence(utterance: Utterance, span: Span, index: ProjectInd
   );
   const contentLength = terms.filter(({ forms: [text = ''] }) => !FUNCTION_WORDS.has(text)).length;
   if (contentLength <= MAX_SHORT_LENGTH) evidence.set('short', []);
+  const people = utterance.records.filter(({ kind }) => kind === 'person');
+  if (people.length === 1 && people[0]?.ids.join() === index.currentUserId) {
+    evidence.set('@speaker', evidence.get('@person') ?? []);
+  }
   if (terms.length === 1) evidence.set('alone', []);
   return evidence;
 }

@@ -24,6 +24,13 @@ const OPEN_ENDED_INTENTS: Intent[] = [
   'tagStatusChange',
   'progressReport',
 ];
+/** How many tokens past a command these conditions can exclude it. Later ones are in its text. */
+const EXCLUSION_REACH = new Map([
+  ['ask', 0],
+  ['show', 0],
+  ['tags', 0],
+  ['remark', 2],
+]);
 const MARKER_INDEX = createPhraseIndex(TEXT_MARKERS);
 
 export interface IntentMatch extends Span {
@@ -74,7 +81,7 @@ export const RULES = [
 function matchRule(rule: CompiledRule, evidence: Evidence): IntentMatch[] {
   const { intent, screen, required, excluded } = rule;
   const holds = (name: string): boolean => evidence.has(name);
-  if (!required.every((names) => names.some(holds)) || excluded.some(holds)) return [];
+  if (!required.every((names) => names.some(holds))) return [];
   const phrases = required.flatMap((names) =>
     names
       .flatMap((name) => evidence.get(name)?.slice(0, 1) ?? [])
@@ -88,7 +95,11 @@ function matchRule(rule: CompiledRule, evidence: Evidence): IntentMatch[] {
       : rule.score;
   const start = Math.min(...phrases.map((phrase) => phrase.start));
   const end = Math.max(...phrases.map((phrase) => phrase.end));
-  return [{ intent, screen, score, phrases, start, end }];
+  const isExcluded = excluded.some((name) => {
+    const reach = EXCLUSION_REACH.get(name) ?? Infinity;
+    return evidence.get(name)?.some((phrase) => phrase.start < end + reach);
+  });
+  return isExcluded ? [] : [{ intent, screen, score, phrases, start, end }];
 }
 
 function isNegated(utterance: Utterance, match: IntentMatch, evidence: Evidence): boolean {

@@ -21,6 +21,7 @@ const CODE_WORDS = {
 };
 /** A smaller number with no "tag" before it is more likely a count. */
 const MIN_BARE_TAG_NUMBER = 100;
+const MAX_DIGIT_COUNT = 12;
 const NUMBER_LABELS = createWordSet('number no num id code dash workpack');
 const REPEAT_COUNTS = new Map([
   ['double', 2],
@@ -45,16 +46,17 @@ export function createCodeIndex(codes: string[]): CodeIndex {
 function readDigitRuns(tokens: Token[], start: number): { value: number; end: number }[] {
   const readings = [];
   let digits = '';
-  for (let index = start; ; index += 1) {
+  for (let index = start; digits.length < MAX_DIGIT_COUNT; index += 1) {
     const repeatCount = REPEAT_COUNTS.get(getText(tokens, index));
     const followsRepeat = REPEAT_COUNTS.has(getText(tokens, index - 2));
     if (repeatCount) index += 1;
     const text = getText(tokens, index);
     const isConnected = !digits || repeatCount || followsRepeat || continuesCode(tokens, index);
-    if (!/^\d+$/.test(text) || !isConnected) return readings.reverse();
+    if (!/^\d+$/.test(text) || !isConnected) break;
     digits += text.repeat(repeatCount ?? 1);
     readings.push({ value: Number(digits), end: index + 1 });
   }
+  return readings.reverse();
 }
 
 /** Whether the number before `index` is a count, a size or a time. */

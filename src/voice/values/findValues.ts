@@ -48,6 +48,8 @@ export function findValues(allTokens: Token[], index: ProjectIndex): Mentions {
   for (const kind of ['scaffold', 'asset'] as const) {
     records.push(...claim(findKind(kind).filter((mention) => !mention.isPartial)));
   }
+  // An unknown "gin wheel 9" must not become nine casters.
+  records.push(...claim(findKind('asset').filter(({ ids }) => ids.length === 0)));
   records.push(...claim(findCodes(tokens, 'tag', index.tags)));
   const dates = claim(findDates(tokens, index.today));
   records.push(...claim(findPeople(tokens, index.people)));

@@ -60,7 +60,8 @@ export function createNameIndex(records: NamedRecord[]): NameIndex {
         .match(/[a-z]+|\d+/g) ?? []
     )
       .filter((word) => !NAME_NOISE_WORDS.has(word))
-      .map(getKeyWord);
+      .map(getKeyWord)
+      .map((word) => NAME_WORD_SYNONYMS.get(word) ?? word);
     addToIndex(idsByName, words.join(''), id);
     if (/\d/.test(name)) numberedIds.add(id);
     words.forEach((word, start) => {
@@ -143,6 +144,7 @@ function readName(
 function isDistinctive(tokens: Token[], start: number, name: Part): boolean {
   const words = tokens.slice(start, name.end).map((token) => getSingular(token.text));
   const previous = getText(tokens, start - 1);
+  if (/^[b-hj-z]$/.test(words.join('')) && /^\d/.test(getText(tokens, name.end))) return true;
   if (name.key.length === 1) return previous === 'point' || (previous === 'at' && name.key !== 'a');
   if (words.length > 1 && /^[a-z]$/.test(words[words.length - 1] ?? '')) return true;
   const isGeneric = (word: string): boolean =>

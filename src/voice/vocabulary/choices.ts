@@ -28,8 +28,8 @@ export const WORK_TYPES = {
 };
 
 export const WORK_PACK_STATUSES = {
-  active:
-    'active, activate, reactivate, resume, reopen, restart, unhold, off hold, release, in progress, back on $',
+  active: `active, activate, reactivate, resume, reopen, restart, unhold, off hold, release, in progress, back on $
+    @workPack going|moving|running|started again, unpause`,
   on_hold: `on? hold, pause, suspend, freeze, park
     stop work, shelve`,
   complete: 'complete, finish, done, close, wrapped',

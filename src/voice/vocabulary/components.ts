@@ -18,7 +18,7 @@ export const COMPONENT_NAMES = splitGroups(`
   sleeve coupler, sleeve, joiner
   beam clamp, gravlock, grav lock, sk, girder clamp, gravel lock, gravlock clamp
   bay brace, brace, diagonal, diagonal brace, cross brace, face brace, bay brake
-  tube, pipe, tubing, scaffold tube
+  tube, pipe, pole, tubing, scaffold tube
   guardrail, handrail, rail
   swing gate, gate, safety gate, ladder gate
   caster, castor, wheel, caster wheel

@@ -15,9 +15,9 @@ const GENERAL_CONCEPTS = {
   show: `show, open, view, list, display, see, find, pull|bring|call|look up, go|jump|switch|navigate|head|get back? to
     take|bring me|us, look at, where, give|get me, search, browse, check, load, go back, read me, pull|bring * up`,
   view: `show, view, see, display, pull|bring|look up, look at`,
-  ask: `what, which, who, any, how many|much, is|are there, status, details, tell me, when, is tag`,
+  ask: `what, which, who, any, how many|much, is|are there, ^ status|details, tell me, when, is tag`,
   create: `new, create, start, begin, raise, make, add, do, fill, log, enter, submit, file, write, record, book
-    put in|through, set up, kick off, run, another, fresh, knock out|up, blank`,
+    put in|through, set up, run, another, fresh, knock out|up, blank`,
   new: `new, create, another, raise, set up, fresh, blank`,
   this: `this, it, here, that`,
   self: `me, myself, i|im|ive`,
@@ -26,7 +26,7 @@ const GENERAL_CONCEPTS = {
   reminder: `dont|not forget, why not|dont, cant|not remember, if not, not yet, not signed|clocked`,
   retraction: `never mind $, nevermind $, forget|cancel|scratch|ignore|scrap it|that $, actually|wait no|dont $, no dont $, not yet|now $`,
   remark: `was, were, hate, love, reckon, boring, joke, waste, useless, rubbish, stupid, pain, funny, remember, hope, wish
-    his|her|your, wife|missus|kids|kid|son|daughter|brother|mum|mom|dad|girlfriend|husband|dog
+    wife|missus|kids|kid|son|daughter|brother|mum|mom|dad|girlfriend|husband|dog
     pub|beer|hockey|football|footy|movie|pizza|coffee|weekend|holiday|vacation|apartment|house|bank|netflix|facebook|hotel|flight
     good|great|slow|much|no progress`,
   errand: `pass|hand|grab|throw|chuck|toss|bring|get|give|fetch|lend|send me|us|him|up|down, grab, pass, fetch, need, want, where, can|could you hand|bring|get, buy, bought`,
@@ -39,11 +39,14 @@ const GENERAL_CONCEPTS = {
 };
 
 const ATTENDANCE_CONCEPTS = {
-  clockIn: `${FIRM_CLOCK} back? in|on|into|onto, ${CLOCK} me|myself|us back? in|on|into|onto, book|check|log in|on $
+  clockIn: `${FIRM_CLOCK} back? in|into|onto, ${FIRM_CLOCK} back? on $
+    ${FIRM_CLOCK} back? on for|to|at|now|site|shift|and|im|i|with|mate|thanks|cheers|@date|@time|@person
+    me|myself signed|clocked|booked|punched|checked|logged in|on, ${CLOCK} me|myself|us back? in|on|into|onto, book|check|log in|on $
     book|check|log in|on for|to shift|work|day|site|my|@date, checking|booking|logging in|on, start my shift|day, starting shift|work
     mark|put me as|down? as? present|here|arrived, mark|put me * on site, im on site, arrived on|at site|work, reporting for work|duty
     me|myself * on clock, start my clock|time, clocking|punching in|on, im|i * starting work|shift, me as? on site, ^ on site now? $, sign on? for shift|work|day, ^ log in|on`,
-  clockOut: `${FIRM_CLOCK} back? out|off, ${CLOCK} me|myself|us back? out|off, book|check|log out|off $, checking|booking|logging out|off
+  clockOut: `me|myself signed|clocked|booked|punched|checked|logged out|off
+    ${FIRM_CLOCK} back? out|off, ${CLOCK} me|myself|us back? out|off, book|check|log out|off $, checking|booking|logging out|off
     book|check|log out|off for|of shift|work|day|site|my|@date, end|finish my shift|day, im|i * knocking off, ^ knocking off, im done|finished|off for day|@date
     mark|put me * off site, im leaving|off site, knock me off, ^ leaving site
     me|myself * off clock, stop my clock|time, end of my shift|day, im|i * finishing work|shift|up|for, calling it day|night, im|i heading|going off site, im done for today|day|night`,
@@ -63,13 +66,14 @@ const ATTENDANCE_CONCEPTS = {
   departure: `record|log|mark|register my departure|finish, time me out, shift over|done|finished ** im out|off|leaving, im out|off for day|night|@date, done for day|night|@date $, finished for day|night|@date $`,
   muster: `muster, evacuation, evacuate, evac, assembly point|area|station, emergency`,
   musterPoint: `muster|assembly|meeting|rally|evacuation point|area|station`,
-  callMuster: `call|start|raise|sound|trigger|initiate|begin|run|declare|launch|activate|need|do|hold|order|kick|set|new * muster|evacuation|evac
+  callMuster: `call|start|raise|sound|trigger|initiate|begin|run|declare|launch|activate|need|do|hold|order|set|new * muster|evacuation|evac
     fire|gas|weather|emergency|lightning|h2s|site|practice|storm muster|evacuation, muster|fire|evacuation|emergency|gas|evac drill, evacuate
     sound|raise|trigger * alarm, muster everyone|everybody|site|now|all|crew|whole, everyone|everybody * to muster, ^ muster $, ^ muster for, start|run|call * drill $
     get * ${PEOPLE} muster, get * ${PEOPLE} out|off ** fire|gas|h2s, muster * ${PEOPLE} $, need|have|got to muster, muster muster, muster alarm|alert, emergency emergency, muster ** fire|gas|lightning|h2s|weather|storm $, declare|raise emergency, ^ practice|test muster, clear site|unit|plant`,
   arrive: `im|am|we|were|are * at, arrived, made it, reached, got to, check * in, im here|safe|accounted|present, mark|count|tick me, here|safe|present|standing at, ^ at, account for me
     accounted for at, im|were in|by|on, reporting in|at|to, report me, log|put|book|sign me, got here, checkin, muster check in`,
-  selfAccounted: `mark|count me as? safe|accounted, im safe|accounted`,
+  selfAccounted: `mark|count me as? safe|accounted, im safe|accounted
+    put|mark|tick|count me down|off|in? as? safe|accounted`,
   rollCall: `rollcall, headcount, call|take|do|start roll|register, count heads, account for * ${PEOPLE}, muster roll|register|count|list, who * missing|unaccounted|accounted
     tick|check|count off? * ${PEOPLE} * at|for * muster, nose count
     count * ${PEOPLE} * at|for * muster, count my|our crew|guys|lads|team|boys|men|people, do|take count of * ${PEOPLE}, who * not|hasnt|havent checked in, read|call out? names, take attendance at|for, tick|mark off? * ${PEOPLE} off|present|safe at
@@ -78,7 +82,7 @@ const ATTENDANCE_CONCEPTS = {
     call off * muster|evacuation|drill, call * muster|drill off, stand * down * muster, muster|drill|evacuation|emergency is? over|finished|done|complete|ended|end
     muster ** stand * down, ^ stand everyone|everybody? down, give|sound|call|declare|send|issue|announce * all clear
     muster|drill * can end|finish|stop, all clear ** muster|drill, muster|drill ** all clear, release|dismiss * ${PEOPLE} from * muster, done with * muster|drill, false alarm, shut down? muster|drill`,
-  allClear: `^ ok|okay|right|it|that|we|were|site? is|are? all clear, all clear $, all clear ** muster|work|everyone`,
+  allClear: `^ all clear, all clear now|guys|boys|lads|folks|given|people|we|you, all clear $, all clear ** muster|work|everyone`,
 };
 
 const SAFETY_CONCEPTS = {
@@ -86,7 +90,8 @@ const SAFETY_CONCEPTS = {
     field level hazard|risk? assessment?, pretask|prejob assessment|card|plan|analysis, safety|task card|analysis
     hazard check|report|checklist, job safety, safe work method statement?, point of work, last minute risk, step back 5, take5, stop and think card, hazard ass`,
   review: `review, approve, approval, reject, look|go over|through, check, send * back, knock * back, vet, ok @person, look at @person, decline
-    look|read|go * over, read through, sign off @person, needs? my? ok, bounce, return @person`,
+    look|read|go * over, read through, sign off @person, needs? my? ok, bounce, return @person
+    okay|authorise|authorize|countersign @person|this|${HAZARD_FORM}`,
   revise: `revise, revision, update, amend, amendment, change, edit, modify, redo, reassess, fix, correct, adjust, reopen, rework
     add ** to|on|onto my|our|this|that|@date? ${HAZARD_FORM}, new|another|extra hazard|hazards on|to|for|is, needs updating
     put|stick|throw|include|chuck|tack ** on|onto|in|to my|our|this ${HAZARD_FORM}, conditions * changed, ^ add ** to ${HAZARD_FORM}, another|extra hazard, forgot|missed * hazard, alter, resubmit, tweak
@@ -106,6 +111,8 @@ const SAFETY_CONCEPTS = {
   competency: `competency, competence, competencies, skill|skills check|assessment|test|evaluation, voc, evaluation`,
   evaluate: `evaluate, assess, assessment, eval, grade, test, appraise, qualify, certify, sign * off on|for, sign off @person on|for, check * out on, competent
     mark ** competent, score, rate, observe, verify, skills, check out @person`,
+  inspectionWord: `inspection, check, checklist, time for`,
+  worker: `apprentice, trainee, worker, scaffolder, labourer, laborer, new guy|hire|starter|lad, someone, somebody, employee, crew member`,
   ppe: `ppe, harness, lanyard, srl, hard hat, hardhat, helmet, fall arrest|protection, lifeline, inertia reel, retractable, yoyo, respirator, protective equipment|gear, safety gear`,
   vehicle: `vehicle, truck, forklift, van, pickup, ute, lorry, telehandler, trailer, flatbed, flat deck, buggy, zoom boom`,
   vehicleCheck: `walkaround, pretrip, circle check, post trip`,
@@ -139,7 +146,8 @@ const SCAFFOLD_CONCEPTS = {
   workPack: `workpack, @workPack`,
   editWorkPack: `edit, update, change, modify, amend, rename, scope, new|create|raise|add|start new? workpack, set up * workpack`,
   workPackStatus: `on hold, off hold, hold, pause, suspend, freeze, park, complete, finish, done, close, active, activate, reactivate, resume, reopen, restart, unhold, wrapped
-    back on $, in progress, release, stop work, shelve`,
+    back on $, in progress, release, stop work, shelve
+    @workPack going|moving|running|started again, unpause`,
 };
 
 const WORK_CONCEPTS = {
@@ -152,7 +160,7 @@ const WORK_CONCEPTS = {
     we|were|been|finished|started building|erecting|modifying|dismantling|stripping|striking`,
   onlyMaterials: `^ add|and|plus|also|log|book|record|another? also|another|down? @material $, ^ add|and|plus|also|log|book|record? also|down? @material and|plus|also? @material, @material more`,
   lease: `lease, rental, rent, hire`,
-  onHire: `onhire, onhired, on hire|hiring|hired|rent|lease|rental, start|begin|commence|new|create|activate|set|kick up|off? * lease|rental|rent|hire|charging|billing
+  onHire: `onhire, onhired, on hire|hiring|hired|rent|lease|rental, start|begin|commence|new|create|activate|set up? * lease|rental|rent|hire|charging|billing
     lease|rental|hire|rent ** start|begin|commence, hire|rent|lease out? @scaffold
     handover|hand over @scaffold, hand @scaffold over, start * clock on @scaffold, lease|rental|hire agreement`,
   offHire: `offhire, offhired, off hire|hiring|hired|rent|lease|rental, end|stop|finish|terminate|close|cancel out|off? * lease|rental|rent|hire|charging|billing
@@ -168,7 +176,8 @@ const WORK_CONCEPTS = {
   workedHours: `worked|did|on|were * @time, book|log|put ** @person ** @time`,
   message: `message, comment, note, msg, thread, chat, text, post on|to|in @scaffold, post * update, reply, tell * on|at @scaffold, let * on|at @scaffold know, write on|to @scaffold
     let * know, tell ${PEOPLE}|office|client, post @scaffold, ping, mention, ask on|in @scaffold`,
-  postMessage: `send|post|leave|write|add|drop|put|new quick? message|comment|note, ^ message|comment|note on|to|for|about, message|comment|note on|to|for|about? @scaffold, @scaffold thread|chat`,
+  postMessage: `send|post|leave|write|add|drop|put|new quick? message|comment|note, ^ message|comment|note on|to|for|about, message|comment|note on|to|for|about? @scaffold, @scaffold thread|chat
+    write|post|say|put|ask|reply * thread|chat, thread|chat for|on|of`,
 };
 
 /** The names of screens, and the questions that each one answers. */

@@ -13,11 +13,13 @@ export const WEAK_SCORE = 6;
 
 export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   selfSignIn: [
+    [9, 'clockIn|crewIn @speaker'],
     [5, 'arrival'],
     [7, 'clockIn'],
     [9, 'clockIn clockSelf'],
   ],
   selfSignOut: [
+    [9, 'clockOut|crewOut @speaker'],
     [5, 'departure'],
     [7, 'clockOut'],
     [9, 'clockOut clockSelf'],
@@ -37,7 +39,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [3, 'muster'],
   ],
   musterCheckIn: [
-    [10, 'arrive musterPoint|@musterPoint !callMuster'],
+    [10, 'arrive musterPoint|@musterPoint'],
     [10, 'arrive muster !callMuster'],
     [10, 'clockIn muster|@musterPoint'],
     [8, 'selfAccounted'],
@@ -91,6 +93,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [3, 'document|@partialDocument|acknowledge'],
   ],
   competencyEvaluation: [
+    [6, 'evaluate worker !hazardForm'],
     [6, 'competency'],
     [11, 'competency @person|@template|create'],
     [11, 'evaluate @person @template|@partialTemplate !hazardForm'],
@@ -120,7 +123,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [9, 'formalInspect|vehicleCheck vehicle|@partialVehicle'],
     [9.5, 'briefing vehicle inspect'],
     [6, 'inspect vehicle|@partialVehicle'],
-    [5, 'vehicleCheck create|short'],
+    [5, 'vehicleCheck create|alone|inspectionWord'],
     [2, 'inspect|vehicle|@vehicle'],
   ],
   equipmentInspection: [
@@ -161,10 +164,11 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   workPack: [
     [8, 'workPack workPackStatus !ask !workPacksScreen !@material'],
-    [8, 'workPack editWorkPack !ask !workPacksScreen !@material'],
+    [8, 'workPack editWorkPack !ask !workPacksScreen !@material !@time'],
     [2, 'workPack'],
   ],
   progressReport: [
+    [8.5, '@workPack @time|@buildType !timesheet !hours !show !register !new'],
     [5, '@countedStock !errand !ask'],
     [7, 'progressReport'],
     [11, 'progress @workPack|@material|@date|@time|@person|worked'],

@@ -5,7 +5,7 @@ const HAZARD_LIST =
   'hazards are|is|include|being?, hazard|risk is|being, risks are?, watch|look out? for';
 
 export const TEXT_MARKERS = {
-  hazardAssessment: HAZARD_LIST,
+  hazardAssessment: `${HAZARD_LIST}, ^ add hazard?`,
   hazardRevision: `${HAZARD_LIST}, add|include in? new|another|extra? hazard? of|for?, new|another|extra hazard is|of?, because of?, due to`,
   toolboxTalk: 'topic|subject|title is|was|of?, about, called, titled, covering, regarding',
   tagStatusChange: 'because of?, reason is|being?, due to, on account of',

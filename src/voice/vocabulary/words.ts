@@ -49,6 +49,8 @@ export const SPELLINGS = createSynonymMap(`
   mm, mil, mill, millimetre, millimetres, millimeter, millimeters
   cm, centimetre, centimetres, centimeter, centimeters
   till, til, until, thru, through to
+  start, kick off, kicking off, fire up
+  walkaround, walk round
   going to, gonna
   want to, wanna
   got to, gotta

@@ -16,6 +16,7 @@ import { QuestionChips } from './QuestionChips';
 import { RouteIcon } from './RouteIcon';
 import { SheetLayout } from './SheetLayout';
 import { Transcript } from './Transcript';
+import { Waveform } from './Waveform';
 
 interface Props {
   speech: Speech;
@@ -82,6 +83,7 @@ export function CommandView({ speech, context, onClose }: Props): ReactElement {
       onSpeak={speech.startListening}
       action={{ label: 'Confirm', onPress: handleConfirm }}
     >
+      <Waveform />
       <Transcript text={transcript} highlights={result.highlights} />
       {result.omissions.map((omission, index) => (
         <Notice key={index} title={describeOmission(omission)} />

@@ -14,7 +14,7 @@ import type { EntityName, RecordEnvelope, Schemas } from '@/types/api';
 
 import type { CacheScope } from './cacheSegments';
 
-const PAGE_SIZE = 2000;
+export const PAGE_SIZE = 2000;
 
 interface Page {
   items: RecordEnvelope[];

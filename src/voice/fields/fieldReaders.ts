@@ -25,6 +25,7 @@ import {
   readMovementType,
   readMusterType,
   readRestrictiveColour,
+  readUpcomingDate,
 } from './valueReaders';
 
 type Readers<Fields> = { [Field in keyof Fields]?: FieldReader<Fields[Field]> };
@@ -53,7 +54,7 @@ export const FIELD_READERS: { [Name in Intent]: Readers<IntentFields[Name]> } = 
   hazardReview: { workPackId, authorId: readPerson },
   hazardRevision: { workPackId },
   hazardSignOff: { workPackId },
-  dailyBriefing: { date: readFutureDate, userIds: readPeople },
+  dailyBriefing: { date: readUpcomingDate, userIds: readPeople },
   toolboxTalk: { userIds: readPeople },
   documentAcknowledgement: { documentId: createRecordReader('document') },
   competencyEvaluation: { userId: readPerson, templateId: createRecordReader('template') },

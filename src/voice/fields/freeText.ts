@@ -72,6 +72,14 @@ export function findTextSpan(
     return { start: textStart, end: tokens.length };
   if (intent === 'threadMessage') return findMessageSpan(utterance, usedSpans);
 
+  // "Add that to my FLHA" refers to what came before.
+  const isBackReference =
+    textStart !== undefined &&
+    /^(that|this|it) (to|on)$/.test(
+      `${getText(tokens, textStart)} ${getText(tokens, textStart + 1)}`,
+    );
+  if (isBackReference) return listUnusedRuns(utterance, usedSpans, 0)[0];
+
   const runs = listUnusedRuns(utterance, usedSpans, textStart ?? 0);
   const commandEnd = Math.min(...usedSpans.map(({ end }) => end));
   const countContentWords = ({ start, end }: Span): number =>
@@ -86,7 +94,8 @@ export function findTextSpan(
   const eligible = runs.filter((run) =>
     run.start >= commandEnd
       ? countContentWords(run) > 0 || run.end - run.start > 1 || intent === 'toolboxTalk'
-      : countContentWords(run) > 0 && (intent === 'tagStatusChange' || intent === 'toolboxTalk'),
+      : (countContentWords(run) > 0 || run.end - run.start > 3) &&
+        (intent === 'tagStatusChange' || intent === 'toolboxTalk'),
   );
   const getWeight = (run: Span): number =>
     run.end - run.start + (run.start >= commandEnd ? tokens.length : 0);

@@ -46,6 +46,15 @@ export function createDateReader(direction: 'past' | 'future'): FieldReader<stri
     )?.[direction];
 }
 
+/** On a Thursday, "Thursday's pre-start" is today's. */
+export const readUpcomingDate: FieldReader<string> = (reading) => {
+  const date = selectMention(
+    reading,
+    reading.utterance.dates.filter(({ periodEnd }) => !periodEnd),
+  );
+  return date?.past === reading.index.today ? date.past : date?.future;
+};
+
 /** The due date is the one after "by", if the speaker gave several. */
 export const readDueDate: FieldReader<string> = (reading) => {
   const { dates, tokens } = reading.utterance;
@@ -88,7 +97,9 @@ export const readHeight: FieldReader<number> = (reading) => {
   const heights = lengths.filter(({ end }) => !/^(long|wide|deep|by)$/.test(getText(tokens, end)));
   const labelledIndex = heights.findIndex(({ end }) => /^(high|tall)$/.test(getText(tokens, end)));
   const height = selectMention(reading, heights.slice(Math.max(0, labelledIndex)));
-  return height && Math.round(height.metres * 10) / 10;
+  const text = tokens.map((token) => token.text).join(' ');
+  const metres = height?.metres ?? Number(/\bheight (?:of |is )?([\d.]+)/.exec(text)?.[1]);
+  return metres > 0 ? Math.round(metres * 10) / 10 : undefined;
 };
 
 export const readExpiryDays: FieldReader<number> = (reading) => {

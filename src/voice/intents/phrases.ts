@@ -24,6 +24,7 @@ export interface PhraseMatch<Name extends string = string> extends Span {
 
 type Step =
   | { type: 'word'; words: Set<string>; isOptional: boolean }
+  | { type: 'notFollowedBy'; words: Set<string> }
   | { type: 'gap'; maxLength: number }
   | { type: 'start' | 'end' };
 
@@ -47,6 +48,8 @@ export function createTerm(token: Token, index: number): Term {
 }
 
 function parseStep(text: string): Step {
+  if (text.startsWith('!'))
+    return { type: 'notFollowedBy', words: new Set(text.slice(1).split('|')) };
   if (text === '^') return { type: 'start' };
   if (text === '$') return { type: 'end' };
   if (text.startsWith('*'))
@@ -93,6 +96,11 @@ function matchSteps(
       if (rest) return rest;
     }
     return undefined;
+  }
+  if (step.type === 'notFollowedBy') {
+    return terms[position]?.forms.some((form) => step.words.has(form))
+      ? undefined
+      : matchRest(position);
   }
   if (step.type !== 'word') {
     return position === (step.type === 'start' ? 0 : terms.length)

@@ -3,6 +3,7 @@ import { isClauseBreak, type Span } from '../normalize/tokenize';
 import type { ProjectIndex } from '../projectIndex';
 import type { Intent, ScreenName } from '../types';
 import type { Utterance } from '../utterance';
+import { createWordSet } from '../vocabulary/lists';
 import {
   INTENT_RULES,
   MATCH_SCORE,
@@ -31,6 +32,8 @@ const EXCLUSION_REACH = new Map([
   ['tags', 0],
   ['remark', 2],
 ]);
+/** A negation does not reach past these: "can't start till I do my FLHA". */
+const CLAUSE_WORDS = createWordSet('so but till unless before because without');
 const MARKER_INDEX = createPhraseIndex(TEXT_MARKERS);
 
 export interface IntentMatch extends Span {
@@ -112,7 +115,9 @@ function isNegated(utterance: Utterance, match: IntentMatch, evidence: Evidence)
     if (negation.end > commandStart || commandStart - negation.end > MAX_NEGATION_DISTANCE)
       return false;
     const between = utterance.tokens.slice(negation.end, commandStart + 1);
-    return !between.some((token, index) => token.text === 'so' || isClauseBreak(between, index));
+    return !between.some(
+      (token, index) => CLAUSE_WORDS.has(token.text) || isClauseBreak(between, index),
+    );
   });
 }
 

@@ -29,7 +29,7 @@ const TOKEN_PATTERN = new RegExp(
     '\\d+(?:st|nd|rd|th)\\b',
     '\\d{1,3}(?:,\\d{3})+(?!\\d)',
     '\\d*\\.\\d+',
-    "\\d+(?:['’]?s\\b)?",
+    "90s\\b|\\d+(?:['’]s\\b)?",
     `[${LETTERS}]+(?:['’][${LETTERS}]+)*`,
     `['’′]{1,2}|["”″&×#]`,
   ].join('|'),
@@ -58,9 +58,9 @@ function readWord(
     return { text: /^['’′]$/.test(raw) ? 'ft' : 'inch' };
   }
   if (/^[\d.]/.test(raw)) {
-    if (/:|s$/i.test(raw)) return { text: raw.replace(/['’]/, '').toLowerCase() };
+    if (/:|^90['’]?s$/i.test(raw)) return { text: raw.replace(/['’]/, '').toLowerCase() };
     const text = raw.replace(/[^\d.]/g, '');
-    return { text, value: Number(text), isOrdinal: /[a-z]/i.test(raw) };
+    return { text, value: Number(text), isOrdinal: /(st|nd|rd|th)$/i.test(raw) };
   }
   const word = SYMBOL_WORDS.get(raw) ?? normalizeForSearch(raw);
   const isPossessive = word.endsWith("'s");

@@ -116,6 +116,9 @@ export function readItemName(
   if (name || !followsQuantity || isCommandWord(getText(tokens, start))) return name;
 
   for (const length of [2, 1]) {
+    // A misheard name is trusted only in the plural or after a size: not the "past" of "ten past".
+    const isPlural = getText(tokens, start + length - 1).endsWith('s');
+    if (!isPlural && !UNITS.has(getText(tokens, start - 1))) continue;
     const [similar = ''] = findSimilarWords(
       index.similarNames,
       keys[length - 1] ?? '',

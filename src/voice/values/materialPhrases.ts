@@ -1,12 +1,13 @@
 /** Groups counts, sizes and item names into one phrase for each material line. */
 import { NUMBER_HOMOPHONES } from '../normalize/numbers';
 import { getText, isClauseBreak, type Span, type Token } from '../normalize/tokenize';
-import { CONDITION_WORDS, LINE_BREAK_WORDS } from '../vocabulary/components';
+import { CONDITION_WORDS, LINE_BREAK_WORDS, LINE_FILLER_WORDS } from '../vocabulary/components';
 import { readItemName, type ItemIndex, type ItemName } from './items';
 import { CLAIMED_TEXT, scanTokens } from './mentions';
 import { getSizeKey, readSize, type Size } from './sizes';
 
-const MAX_GAP_LENGTH = 3;
+/** Allows an unknown adjective, as in "10 galvanised jacks". */
+const MAX_OTHER_WORD_COUNT = 1;
 
 export interface MaterialPhrase extends Span {
   count?: number;
@@ -35,7 +36,8 @@ function areAdjacent(tokens: Token[], first: Span, second: Span | undefined): bo
   const gap = tokens.slice(first.end, second.start);
   const isBreak = ({ text, isCorrection }: Token): boolean =>
     isCorrection === true || text === CLAIMED_TEXT || LINE_BREAK_WORDS.has(text);
-  return gap.length <= MAX_GAP_LENGTH && !gap.some(isBreak);
+  const otherWords = gap.filter(({ text }) => !LINE_FILLER_WORDS.has(text));
+  return otherWords.length <= MAX_OTHER_WORD_COUNT && !gap.some(isBreak);
 }
 
 /** Whether the list gives each count after its item: "swivels 340, doubles 515". */

@@ -28,7 +28,7 @@ const MAX_PART_WORD_COUNT = 3;
 const MAX_SPOKEN_TOKEN_COUNT = 10;
 const MAX_SOUND_ALIKE_SHARE = 0.34;
 /** May come between the parts of a name: "harness inspection number 22". */
-const LINKING_WORDS = createWordSet('inspection check scaffold on for in');
+const LINKING_WORDS = createWordSet('inspection check scaffold on for in it is');
 
 /** Keys are words run together, so "ring lock" finds "Ringlock" and "one oh one" finds "101". */
 export interface NameIndex {

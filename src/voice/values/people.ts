@@ -14,10 +14,10 @@ const MAX_SOUND_ALIKE_SHARE = 0.6;
 const CLOCK_VERBS = createWordSet('sign signing clock clocking punch book badge swipe check log');
 const PARTICLES = createWordSet('in out on off');
 const WORDS_BEFORE_NAME = createWordSet(`and with for from by add plus me evaluate assess evaluating
-  assessing review approve reject attendees attending crew supervisor foreman is was are of not author`);
+  assessing review approve reject attendees attending crew supervisor foreman is was are of not author before`);
 const WORDS_AFTER_NAME =
   createWordSet(`and in out on off for from with to till used built worked put
-  erected stripped today yesterday too as at were they theyre he she we both are is has have had left went`);
+  erected stripped today yesterday too as at were they theyre i he she we both are is has have had left went`);
 
 export interface PeopleIndex {
   idsByWord: Map<string, string[]>;
@@ -136,6 +136,9 @@ export function findPeople(tokens: Token[], index: PeopleIndex): RecordMention[]
       tokens[end]?.isCorrection === true ||
       WORDS_AFTER_NAME.has(next) ||
       /^\d/.test(next) ||
+      (start === previousEnd + 1 &&
+        getText(tokens, previousEnd) === 'and' &&
+        !/^(it|them|him|her|the|as|be)$/.test(next)) ||
       (start > 0 && (index.givenNames.has(next) || index.idsByNickname.has(next)));
     return tokens[end - 1]?.isPossessive === true || (isOpened && isClosed);
   }

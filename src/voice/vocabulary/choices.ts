@@ -43,13 +43,15 @@ export const TAG_STATUSES = {
 export const MOVEMENT_TYPES = {
   receive: `receive, receipt, delivery, delivered, arrived, came|come|got in, book|check|take|took in, unload, offload, goods in, dropped off
     book|check @material ** in, turned|showed up, from supplier, got ** @material in $
-    got * delivery|load|shipment, shipment, new stock, ^ we? got @material, add @material ** to stock|inventory|yard, landed`,
+    got * delivery|load|shipment, shipment, new stock, ^ we? got @material, add @material ** to stock|inventory|yard, landed
+    supplier|vendor brought|sent|dropped`,
   issue: `issue, send|sent|book|sign|check|give|gave|hand|ship|load|going|went out, dispatch, send|sent|deliver|give|ship|allocate|take|transfer|move @material ** to @scaffold
     book|sign|check|send|sent|load @material ** out, draw|drew|pull ** from yard|stock|store, out to @scaffold
     pull @material ** for @scaffold, @material out, take|took @material ** from|out of? yard|stock|store, @material to @scaffold
-    @material from|out of? yard|stock|store`,
+    @material from|out of? yard|stock|store
+    load ** @material ** for|to @scaffold, @material for @scaffold`,
   return: `return, returned, send|sent|bring|brought|take|took|put|going|came|come|coming|went|book|hand|ship ** back, back to|in|into yard|stock|store, backload, @material to yard`,
   damage: `damage, damaged, bent, broken, cracked, write|wrote|written * off, writeoff, scrap, busted, defective, split, condemn, quarantine, rotten, smashed, crushed, unserviceable
     rusted, rusty, corroded, no good, bad, wrecked @material, buckled, faulty, snapped`,
-  count: `count, stocktake, stocktaking, tally, recount, on hand, in stock, stock check|level, have|got|are @material ** in yard`,
+  count: `count, stocktake, stocktaking, tally, tallied, recount, on hand, in stock, stock check|level, have|got|are @material ** in yard`,
 };

@@ -37,10 +37,16 @@ export const COMPONENT_WORD_SYNONYMS = createSynonymMap(`
 `);
 
 /** Words that end a material line: a count before one does not belong to an item after it. */
-export const LINE_BREAK_WORDS = createWordSet(`and plus to till for on with from at in used using we
+export const LINE_BREAK_WORDS =
+  createWordSet(`and plus to by till for on with from at in used using we
   then am pm oclock day days hour hours men guys people high tall`);
 
 /** May come between a count and its item: "3 damaged ledgers". */
 export const CONDITION_WORDS =
   createWordSet(`damaged bent broken cracked busted split defective rotten
   smashed crushed rusty buckled faulty returned new extra spare`);
+
+/** May come between the parts of a material line: "10 more of the 5 foot ledgers". */
+export const LINE_FILLER_WORDS =
+  createWordSet(`of the those these them our x times more extra new long
+  length lengths piece pieces`);

@@ -2,6 +2,7 @@
  * The phrases for each concept, separated by commas or line breaks. In a phrase:
  *   a word also matches with -s, -ed and -ing     in|on   either word      back?  optional word
  *   *   up to four other words                     **      any number       ^ $    start and end
+ *   !point   the next word is not this one
  *   @person, @scaffold, @tag, @workPack, @asset, @material, @date, @time   a value that was found
  * "The", "a" and "an" are ignored. Write words as `SPELLINGS` and `COMPOUNDS` leave them.
  */
@@ -15,17 +16,19 @@ const GENERAL_CONCEPTS = {
   show: `show, open, view, list, display, see, find, pull|bring|call|look up, go|jump|switch|navigate|head|get back? to
     take|bring me|us, look at, where, give|get me, search, browse, check, load, go back, read me, pull|bring * up`,
   view: `show, view, see, display, pull|bring|look up, look at`,
-  ask: `what, which, who, any, how many|much, is|are there, ^ status|details, tell me, when, is tag`,
+  ask: `what, which, who, any, anything, how many|much, is|are there, ^ status|details, tell me, when, is tag`,
   create: `new, create, start, begin, raise, make, add, do, fill, log, enter, submit, file, write, record, book
     put in|through, set up, run, another, fresh, knock out|up, blank`,
   new: `new, create, another, raise, set up, fresh, blank`,
   this: `this, it, here, that`,
   self: `me, myself, i|im|ive`,
   crew: `${PEOPLE.replace('@person|', '')}`,
-  negation: `dont, not, never, no need, wont, shouldnt, cant, cannot, mustnt, hold off, nobody, no 1, didnt, isnt, arent, stop trying, without`,
-  reminder: `dont|not forget, why not|dont, cant|not remember, if not, not yet, not signed|clocked`,
+  negation: `dont, not, never, no need, wont, shouldnt, cant, cannot, mustnt, hold off, nobody, no 1, didnt, isnt, arent, stop trying`,
+  reminder: `dont|not forget, why not|dont, cant|not remember, if not, not yet, not signed|clocked
+    not|isnt|arent safe|right|good|finished|complete|registered|tagged|drill, dont let|use|go
+    not happy|sure, nobody has|have? done|did|signed|checked|inspected`,
   retraction: `never mind $, nevermind $, forget|cancel|scratch|ignore|scrap it|that $, actually|wait no|dont $, no dont $, not yet|now $`,
-  remark: `was, were, hate, love, reckon, boring, joke, waste, useless, rubbish, stupid, pain, funny, remember, hope, wish
+  remark: `was !stripping|building|erecting|dismantling|modifying, hate, love, reckon, boring, joke, waste, useless, rubbish, stupid, pain, funny, remember, hope, wish
     wife|missus|kids|kid|son|daughter|brother|mum|mom|dad|girlfriend|husband|dog
     pub|beer|hockey|football|footy|movie|pizza|coffee|weekend|holiday|vacation|apartment|house|bank|netflix|facebook|hotel|flight
     good|great|slow|much|no progress`,
@@ -33,9 +36,12 @@ const GENERAL_CONCEPTS = {
   idiom: `take 5 minutes|mins|guys|boys|lads|everyone, let|lets take 5 $, take|taking 5 for|and coffee|smoke|lunch|grab|have`,
   inspect: `inspect, inspection, reinspect, reinspection, check, recheck, checklist, preuse, preshift, preop, examine, examination
     once over, look|go over, look * over, audit, walk down, recertify, walkaround, pretrip, test
-    do weekly|daily|monthly, weekly|daily|monthly on|for, have|take look at, walk, look at @asset, visual, go through, checkup, renew`,
+    do weekly|daily|monthly, weekly|daily|monthly on|for, have|take look at, walk, look at @asset, visual, go through, checkup, renew
+    give * it|its? weekly|daily|monthly $`,
+  history: `who|when|was|has * last? inspected, last inspection`,
   formalInspect: `inspect, inspection, reinspect, reinspection, preuse, weekly|daily|monthly|preshift|scaffold|tag|handover check, @number day check, recheck
-    do weekly|daily|monthly, weekly|daily|monthly on|for, checklist, 7 day, pre use, prestart check`,
+    do weekly|daily|monthly, weekly|daily|monthly on|for, checklist, 7 day, pre use, prestart check
+    give * it|its? weekly|daily|monthly $`,
 };
 
 const ATTENDANCE_CONCEPTS = {
@@ -49,7 +55,8 @@ const ATTENDANCE_CONCEPTS = {
     ${FIRM_CLOCK} back? out|off, ${CLOCK} me|myself|us back? out|off, book|check|log out|off $, checking|booking|logging out|off
     book|check|log out|off for|of shift|work|day|site|my|@date, end|finish my shift|day, im|i * knocking off, ^ knocking off, im done|finished|off for day|@date
     mark|put me * off site, im leaving|off site, knock me off, ^ leaving site
-    me|myself * off clock, stop my clock|time, end of my shift|day, im|i * finishing work|shift|up|for, calling it day|night, im|i heading|going off site, im done for today|day|night`,
+    me|myself * off clock, stop my clock|time, end of my shift|day, im|i * finishing work|shift|up|for, calling it day|night, im|i heading|going off site, im done for today|day|night
+    ${FIRM_CLOCK} me of $`,
   crewIn: `${CLOCK} back? in|on my|our|whole|all|these|those|rest|night|day? of? my|whole|shift? ${PEOPLE}
     ${FIRM_CLOCK}|book ** ${PEOPLE} back? in|on|into|onto, check|log * ${PEOPLE} back? in, ${PEOPLE} * ${FIRM_CLOCK} in|on
     ${FIRM_CLOCK} in|on ** @person, mark * ${PEOPLE} as? present|arrived, mark|put * ${PEOPLE} as? on site, ${PEOPLE} is|are|has|have? arrived|here ** ${CLOCK} * in|on
@@ -66,14 +73,15 @@ const ATTENDANCE_CONCEPTS = {
   departure: `record|log|mark|register my departure|finish, time me out, shift over|done|finished ** im out|off|leaving, im out|off for day|night|@date, done for day|night|@date $, finished for day|night|@date $`,
   muster: `muster, evacuation, evacuate, evac, assembly point|area|station, emergency`,
   musterPoint: `muster|assembly|meeting|rally|evacuation point|area|station`,
-  callMuster: `call|start|raise|sound|trigger|initiate|begin|run|declare|launch|activate|need|do|hold|order|set|new * muster|evacuation|evac
+  callMuster: `call|start|raise|sound|trigger|initiate|begin|run|declare|launch|activate|need|do|hold|order|set|get|new * muster|evacuation|evac !point|area|station|plan|procedure
     fire|gas|weather|emergency|lightning|h2s|site|practice|storm muster|evacuation, muster|fire|evacuation|emergency|gas|evac drill, evacuate
     sound|raise|trigger * alarm, muster everyone|everybody|site|now|all|crew|whole, everyone|everybody * to muster, ^ muster $, ^ muster for, start|run|call * drill $
-    get * ${PEOPLE} muster, get * ${PEOPLE} out|off ** fire|gas|h2s, muster * ${PEOPLE} $, need|have|got to muster, muster muster, muster alarm|alert, emergency emergency, muster ** fire|gas|lightning|h2s|weather|storm $, declare|raise emergency, ^ practice|test muster, clear site|unit|plant`,
+    get * ${PEOPLE} muster, get * ${PEOPLE} out|off ** fire|gas|h2s, muster * ${PEOPLE} $, need|have|got to muster !point, muster muster, muster alarm|alert, emergency emergency, muster ** fire|gas|lightning|h2s|weather|storm $, declare|raise emergency, ^ practice|test muster, clear site|unit|plant`,
   arrive: `im|am|we|were|are * at, arrived, made it, reached, got to, check * in, im here|safe|accounted|present, mark|count|tick me, here|safe|present|standing at, ^ at, account for me
     accounted for at, im|were in|by|on, reporting in|at|to, report me, log|put|book|sign me, got here, checkin, muster check in`,
   selfAccounted: `mark|count me as? safe|accounted, im safe|accounted
-    put|mark|tick|count me down|off|in? as? safe|accounted`,
+    put|mark|tick|count me down|off|in? as? safe|accounted
+    im * safe`,
   rollCall: `rollcall, headcount, call|take|do|start roll|register, count heads, account for * ${PEOPLE}, muster roll|register|count|list, who * missing|unaccounted|accounted
     tick|check|count off? * ${PEOPLE} * at|for * muster, nose count
     count * ${PEOPLE} * at|for * muster, count my|our crew|guys|lads|team|boys|men|people, do|take count of * ${PEOPLE}, who * not|hasnt|havent checked in, read|call out? names, take attendance at|for, tick|mark off? * ${PEOPLE} off|present|safe at
@@ -95,7 +103,8 @@ const SAFETY_CONCEPTS = {
   revise: `revise, revision, update, amend, amendment, change, edit, modify, redo, reassess, fix, correct, adjust, reopen, rework
     add ** to|on|onto my|our|this|that|@date? ${HAZARD_FORM}, new|another|extra hazard|hazards on|to|for|is, needs updating
     put|stick|throw|include|chuck|tack ** on|onto|in|to my|our|this ${HAZARD_FORM}, conditions * changed, ^ add ** to ${HAZARD_FORM}, another|extra hazard, forgot|missed * hazard, alter, resubmit, tweak
-    ${HAZARD_FORM} * add`,
+    ${HAZARD_FORM} * add
+    put|stick|include !in|on|through|up ** on|onto ${HAZARD_FORM} $`,
   addHazard: `add new|another? hazard $, add new|another? hazard for|of|to`,
   signOff: `close, close * out, sign * off, finish off|up, wrap * up, finalise|finalize, closure, job|work|task is? done|finished|complete
     finish|complete * out|off, shut|end|finish my|our, mark ** complete|done|finished|closed, all done|finished`,
@@ -129,7 +138,8 @@ const SCAFFOLD_CONCEPTS = {
   issueTag: `hang|issue|raise|create|add|attach|print|fit|place|stick|hung|generate|write|slap out|up? new|fresh|another? red|yellow|green|amber? tag
     new|fresh|another|first|replacement red|yellow|green|amber? tag, put|need|get|want|throw up? red|yellow|green|amber? tag on|for|up, ^ tag up? @scaffold $, tag up, ^ tag this|new scaffold
     needs|wants new? red|yellow|green|amber? tag $, needs|wants new? red|yellow|green|amber? tag on|for|hung, needs tagging, ready for|to be? tag, ^ tag @scaffold $, tag for @scaffold, put new? red|yellow|green|amber? tag
-    issue|hang|give it|@scaffold|this new? red|yellow|green|amber? tag, needs own|it own? tag, issue|hang * tag $`,
+    issue|hang|give it|@scaffold|this new? red|yellow|green|amber? tag, needs own|it own? tag, issue|hang * tag $
+    hang|issue new? red|yellow|green|amber|new 1`,
   colourTag: `red|yellow|green|amber tag|tagged|tagging, tag * red|yellow|green|amber, tag * out of service, tag * out $, tag out @scaffold|@tag|tag`,
   colour: `red, yellow, green, amber
     reds, yellows, greens`,
@@ -142,7 +152,8 @@ const SCAFFOLD_CONCEPTS = {
     request * scaffold|build|erection|mod|modification|adaption|adaptation|alteration|dismantle|strip|strike|tear|removal|access, ^ request to|for, order * scaffold, request ** @scaffold|@tag`,
   needWork: `need|want * scaffold built|erected|put|for|at|on|by, need|want * @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn|down
     @scaffold|@tag needs * stripping|stripped|dismantling|dismantled|modifying|modified|altering|striking|down|mod|adapting, need|want new? scaffold $
-    get @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn, get|have scaffold built|erected|put, need|want * mod|modification|adaption|alteration|dismantle|strip on|to|of|for, ask for * scaffold|mod|modification|dismantle|strip`,
+    get @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn, get|have scaffold built|erected|put, need|want * mod|modification|adaption|alteration|dismantle|strip on|to|of|for, ask for * scaffold|mod|modification|dismantle|strip
+    can|could someone|somebody|you|we * build|erect|put * scaffold, build|erect me|us scaffold`,
   workPack: `workpack, @workPack`,
   editWorkPack: `edit, update, change, modify, amend, rename, scope, new|create|raise|add|start new? workpack, set up * workpack`,
   workPackStatus: `on hold, off hold, hold, pause, suspend, freeze, park, complete, finish, done, close, active, activate, reactivate, resume, reopen, restart, unhold, wrapped
@@ -157,7 +168,7 @@ const WORK_CONCEPTS = {
   used: `used, using, installed, fitted, went|put in|up, took, use, added, threw in, went through, hung, consumed
     needed, required, stuck in, went into, put on, erected, fit, materials are|were|for|on`,
   worked: `built, erected, put|threw|thrown|went up, modified, modded, adapted, altered, added * lift, dismantled, struck, stripped, tore|took|torn|pulled|taken down, demoed, wrecked
-    we|were|been|finished|started building|erecting|modifying|dismantling|stripping|striking`,
+    we|were|was|been|finished|started building|erecting|modifying|dismantling|stripping|striking`,
   onlyMaterials: `^ add|and|plus|also|log|book|record|another? also|another|down? @material $, ^ add|and|plus|also|log|book|record? also|down? @material and|plus|also? @material, @material more`,
   lease: `lease, rental, rent, hire`,
   onHire: `onhire, onhired, on hire|hiring|hired|rent|lease|rental, start|begin|commence|new|create|activate|set up? * lease|rental|rent|hire|charging|billing
@@ -165,14 +176,16 @@ const WORK_CONCEPTS = {
     handover|hand over @scaffold, hand @scaffold over, start * clock on @scaffold, lease|rental|hire agreement`,
   offHire: `offhire, offhired, off hire|hiring|hired|rent|lease|rental, end|stop|finish|terminate|close|cancel out|off? * lease|rental|rent|hire|charging|billing
     lease|rental|hire|rent ** end|stop|finish|over|done, dehire, de hire
-    stop * clock on @scaffold, lease|rental|hire termination, hand back @scaffold`,
+    stop * clock on @scaffold, lease|rental|hire termination, hand back @scaffold
+    last|final day * lease|rental|hire|rent, lease|rental|hire|rent ** expire`,
   movement: `inventory|stock|material|yard|gear movement|transfer|adjustment|transaction|return|issue|receipt|count|delivery, stocktake, stocktaking, cycle count, goods in|received
     receive|return|issue|count|move|adjust some? stock|material|gear|inventory, book|log|record|receive in? delivery, report|log|record damaged material|gear|stock|component`,
   yard: `yard, stock, inventory, store, laydown`,
   timesheet: `timesheet, timecard, time ticket|entry, lem`,
   timesheets: `timesheets, timecards, time tickets`,
   hours: `log|book|enter|record|put|add|submit|do|fill in|down|out? my|our|crew|@person|@date|some? hours|time, hours for, @time for * ${PEOPLE}
-    hours|time for|from @date|@person|my|our, @person|crew|my|our|@date hours, put|book|mark * down for @time`,
+    hours|time for|from @date|@person|my|our, @person|crew|my|our|@date hours, put|book|mark * down for @time
+    hours ** @time`,
   workedHours: `worked|did|on|were * @time, book|log|put ** @person ** @time`,
   message: `message, comment, note, msg, thread, chat, text, post on|to|in @scaffold, post * update, reply, tell * on|at @scaffold, let * on|at @scaffold know, write on|to @scaffold
     let * know, tell ${PEOPLE}|office|client, post @scaffold, ping, mention, ask on|in @scaffold`,
@@ -185,10 +198,12 @@ const SCREEN_CONCEPTS = {
   homeScreen: `^ go|back? back? to? home $, take|bring me|us back? home $, home|main|start screen|page|menu|tab, homepage, dashboard, to|open|show home $`,
   siteMapScreen: `sitemap, 3d, 3 d, scaffold map, site model, map of * scaffold`,
   mapScreen: `map, where * muster|assembly point, nearest|closest muster|assembly, where am i, site plan`,
+  directions: `how * get|find * muster|assembly, way|directions|far * muster|assembly point`,
   scanScreen: `scan * qr|code|tag|barcode|this|badge, scanner, qr, ^ scan $, open|start|to scan|scanning|camera $, scan screen|something`,
   outboxScreen: `outbox, waiting|left|pending|failed|queued|stuck|still|yet to be? send|sent|sync|upload|go, hasnt|havent|not|didnt|isnt * sent|send|synced|sync|uploaded|upload
     unsent, unsynced, sync|upload|send queue|status, pending upload|item|form, has|did|is everything|it * sent|send|synced|sync|uploaded|through, in queue $
-    did|has|have my|our|all|everything|it|that|they ** go|gone|get|got through, what * send|sent|sync|synced|upload|uploaded $, sync $, failed|stuck|queued|pending items|forms|stuff|uploads, waiting to go|send, anything * waiting|pending|queued|stuck $, what * pending|queued $`,
+    did|has|have my|our|all|everything|it|that|they ** go|gone|get|got through, what * send|sent|sync|synced|upload|uploaded $, sync $, failed|stuck|queued|pending items|forms|stuff|uploads, waiting to go|send, anything * waiting|pending|queued|stuck $, what * pending|queued $
+    has|have|did|is it|that|they|this all? sent|synced|uploaded`,
   myAttendanceScreen: `my own? attendance|hours|shifts|timeline, my sign|clock * history|ins|times|record, when|time did i sign|clock, hours * i * worked|work|done, am i signed|clocked`,
   attendanceScreen: `attendance, who * on site, who * signed|clocked in|on|out, how many * on site|signed, roster`,
   workPacksScreen: `workpacks, workpack list`,
@@ -197,7 +212,8 @@ const SCREEN_CONCEPTS = {
   inventoryScreen: `inventory, stock, what|have|got|many|much ** in yard, yard $, material list`,
   documentsScreen: `documents, docs, procedures, policies, document list|library, paperwork`,
   peopleScreen: `people, personnel, staff, employees, workers, directory, crew|team|employee|worker|contact list, contacts, everyone on * project
-    who * on * project|team|crew $`,
+    who * on * project|team|crew $
+    phone number`,
   screenWord: `list, screen, page, tab`,
 };
 

@@ -222,6 +222,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [5, '@workPack'],
   ],
   openTag: [
+    [10.5, '@tag history'],
     [7, '@tag show|ask|expire'],
     [5, '@tag'],
   ],
@@ -229,7 +230,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [9, 'tags show|ask|expire|colour !@tag'],
     [5, 'tags short'],
     [7, 'ask colourTag !@tag'],
-    [6, 'ask|show expire @date|@period|scaffold|short|days'],
+    [6, 'ask|show expire @date|@period|scaffold|short|days !document'],
   ],
   openTimesheets: [
     [7, 'timesheets show|ask|short|@date|@person'],
@@ -243,7 +244,10 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
 export const SCREEN_RULES: Record<ScreenName, Rule[]> = {
   home: [[6, 'homeScreen']],
   siteMap: [[8, 'siteMapScreen show|short']],
-  map: [[7, 'mapScreen show|short|ask']],
+  map: [
+    [10.5, 'directions'],
+    [7, 'mapScreen show|short|ask'],
+  ],
   scan: [[8, 'scanScreen']],
   outbox: [[8, 'outboxScreen']],
   myAttendance: [[9.5, 'myAttendanceScreen show|ask|short !hours !@time !timesheet']],

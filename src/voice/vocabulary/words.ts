@@ -27,7 +27,8 @@ export const SPELLINGS = createSynonymMap(`
   onhire, on higher
   offhire, off higher, of hire
   lease, leese
-  flha, fla, flaw ha, flah
+  jsa, jay ess ay, jay s a
+  flha, eff el aitch ay, eff el h a, fla, flaw ha, flah
   tag, tagg, scafftag, scaff tag, scaf tag, scaffold tag, scaftag
   tags, scafftags, scaff tags, scaffold tags
   red tag, read tag, redtag

@@ -1,8 +1,10 @@
 import { movePhone, signInToSite } from '../support/attendanceSteps';
+import { captureLinks } from '../support/captureSteps';
 import { test } from '../support/fixtures';
 
 test('You and own attendance', async ({ openPhone }) => {
   const phone = await openPhone('crew');
+  await phone.captureScreen('you/home');
   await phone.selectTab('You');
   await phone.captureScreen('you/signed-out');
   await phone.pressButton('Enlarge your badge code');
@@ -16,8 +18,9 @@ test('You and own attendance', async ({ openPhone }) => {
   await phone.captureScreen('you/sign-in-outside');
   await phone.pressButton('Back');
   await movePhone(phone, 'On site');
+  await phone.setConnected(false);
   await signInToSite(phone);
-  await phone.captureScreen('you/signed-in');
+  await phone.captureScreen('you/signed-in-waiting');
   await phone.openLink('selfSignOut');
   await phone.captureScreen('you/sign-out');
   await phone.openLink('myAttendance');
@@ -56,18 +59,16 @@ test('crew attendance, people and competencies', async ({ openPhone }) => {
   await phone.pressButton(/^Continue with/);
   await phone.captureScreen('attendance/confirm-sign-out');
 
-  const linksByName = {
-    list: 'people',
-    profile: 'personDetail/user-40204',
-    'profile-overdue': 'personDetail/user-40240',
-    attendance: 'personAttendance/user-40240',
-    competency: 'competencyDetail/evaluation-40203-ringlock',
-    'evaluation-empty': 'competencyEvaluation',
-  };
-  for (const [name, link] of Object.entries(linksByName)) {
-    await phone.openLink(link);
-    await phone.captureScreen(`people/${name}`);
-  }
+  await captureLinks(phone, { 'people/list': 'people' });
+  await phone.getInput('Search').fill('Zzyzx');
+  await phone.captureScreen('people/list-no-results');
+  await captureLinks(phone, {
+    'people/profile': 'personDetail/user-40204',
+    'people/profile-overdue': 'personDetail/user-40240',
+    'people/attendance': 'personAttendance/user-40240',
+    'people/competency': 'competencyDetail/evaluation-40203-ringlock',
+    'people/evaluation-empty': 'competencyEvaluation',
+  });
   await phone.pickOption('Person', 'Sam Whitford');
   await phone.pickOption('Competency', 'Working at height');
   await phone.selectChoice('Inspects and fits a harness', 'Pass');

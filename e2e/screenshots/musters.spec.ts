@@ -1,19 +1,19 @@
+import { captureLinks, saveSharedPdf } from '../support/captureSteps';
 import { test } from '../support/fixtures';
 import { callMuster, confirmMusterStart } from '../support/musterSteps';
 
 test('musters, for a supervisor', async ({ openPhone }) => {
   const phone = await openPhone('supervisor');
-  const linksByName = {
-    list: 'musters',
-    past: 'musterHeadcount/muster-4',
-    'no-muster': 'musterEnd',
-    'roll-call-no-muster': 'musterRollCall',
-    start: 'musterStart',
-  };
-  for (const [name, link] of Object.entries(linksByName)) {
-    await phone.openLink(link);
-    await phone.captureScreen(`musters/${name}`);
-  }
+  await captureLinks(phone, {
+    'musters/list': 'musters',
+    'musters/past': 'musterHeadcount/muster-4',
+  });
+  await saveSharedPdf(phone, 'Share PDF report', 'muster-report');
+  await captureLinks(phone, {
+    'musters/no-muster': 'musterEnd',
+    'musters/roll-call-no-muster': 'musterRollCall',
+    'musters/start': 'musterStart',
+  });
   await phone.setConnected(false);
   await confirmMusterStart(phone, 'Gas release');
   await phone.getText('This muster is only on your phone').waitFor();
@@ -41,6 +41,10 @@ test('musters, for a crew member', async ({ openPhone, server }) => {
   await callMuster(server);
   await phone.getButton('Check in to the muster').waitFor();
   await phone.captureScreen('musters/check-in');
+  await phone.selectTab('Map');
+  await phone.getText(/^Nearest/).waitFor();
+  await phone.captureScreen('musters/map');
+  await phone.openLink('musterCheckIn');
   await phone.setConnected(false);
   await phone.pressButton('Check in to the muster');
   await phone.captureScreen('musters/check-in-unsent');

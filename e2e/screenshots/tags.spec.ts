@@ -1,29 +1,13 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-
+import { captureLinks, saveSharedPdf } from '../support/captureSteps';
 import { test } from '../support/fixtures';
 import { failToeBoards, passEveryItem, scanCode, signInspection } from '../support/inspectionSteps';
-import type { Phone } from '../support/Phone';
-
-async function captureLinks(phone: Phone, linksByName: Record<string, string>): Promise<void> {
-  for (const [name, link] of Object.entries(linksByName)) {
-    await phone.openLink(link);
-    await phone.captureScreen(name);
-  }
-}
-
-async function saveSharedPdf(phone: Phone, buttonName: string, name: string): Promise<void> {
-  await phone.page.evaluate(() => void window.putlog.device.sharing.shares.splice(0));
-  await phone.pressButton(buttonName);
-  await phone.page.waitForFunction(() => window.putlog.device.sharing.shares.length > 0);
-  const bytes = await phone.page.evaluate(() => [...window.putlog.device.sharing.shares[0].bytes]);
-  mkdirSync('screenshots/pdf', { recursive: true });
-  writeFileSync(`screenshots/pdf/${name}.pdf`, Uint8Array.from(bytes));
-}
 
 test('tags and scanning', async ({ openPhone }) => {
   const phone = await openPhone('supervisor');
+  await captureLinks(phone, { 'tags/list': 'tags' });
+  await phone.getInput('Search').fill('Jetty');
+  await phone.captureScreen('tags/list-no-results');
   await captureLinks(phone, {
-    'tags/list': 'tags',
     'tags/detail-green': 'tagDetail/tag-0019',
     'tags/detail-red': 'tagDetail/tag-1101',
     'tags/detail-expired': 'tagDetail/tag-1042',
@@ -46,6 +30,12 @@ test('tags and scanning', async ({ openPhone }) => {
   await phone.page.evaluate(() => void (window.putlog.device.camera.permission = 'denied'));
   await scanCode(phone, 'T-0913');
   await phone.captureScreen('tags/detail-offline');
+  await phone.pressButton('Report unsafe');
+  await phone.getInput('What is wrong?').fill('Standard bent by a forklift');
+  await phone.captureScreen('tags/report-unsafe');
+  await phone.pressButton('Turn tag red');
+  await phone.getText('Do not use').waitFor();
+  await phone.captureScreen('tags/detail-waiting');
   await phone.pressButton('Back');
   await phone.captureScreen('tags/scan-denied');
 });
@@ -54,10 +44,13 @@ test('scaffolds', async ({ openPhone }) => {
   const phone = await openPhone('supervisor');
   await captureLinks(phone, {
     'scaffolds/list': 'scaffolds',
-    'scaffolds/detail': 'scaffoldDetail/scaffold-6',
     'scaffolds/detail-untagged': 'scaffoldDetail/scaffold-7',
-    'scaffolds/form': 'scaffoldRegistration',
+    'scaffolds/detail': 'scaffoldDetail/scaffold-6',
+    'scaffolds/detail-on-hire': 'scaffoldDetail/scaffold-1',
   });
+  await phone.getButton('Issue material').scrollIntoViewIfNeeded();
+  await phone.captureScreen('scaffolds/detail-materials');
+  await captureLinks(phone, { 'scaffolds/form': 'scaffoldRegistration' });
   await phone.pressButton('Use my position');
   await phone.captureScreen('scaffolds/form-position');
 });
@@ -71,6 +64,7 @@ test('inspections and assets', async ({ openPhone }) => {
     'inspections/asset-form': 'assetRegistration',
     'inspections/asset-chooser': 'ppeInspection',
     'inspections/vehicle': 'vehicleInspection/truck-12',
+    'inspections/equipment-chooser': 'equipmentInspection',
     'inspections/round': 'inspectionRound',
   });
   await phone.openLink('tagDetail/tag-0877');

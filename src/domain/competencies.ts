@@ -64,3 +64,8 @@ export function countExpiriesByMonth(
     return { label: formatDate(date, 'MMM'), value, isHighlighted: offset === 0 };
   });
 }
+
+/** "Valid to 7 Nov 2027", or "Ran out 30 Dec 2026". */
+export function describeExpiry(expiresAt: string, today: string): string {
+  return `${expiresAt < today ? 'Ran out' : 'Valid to'} ${formatDate(expiresAt, 'D MMM YYYY')}`;
+}

@@ -29,7 +29,7 @@ export function getDistanceM(from: LatLng, to: LatLng): number {
 }
 
 /** Degrees clockwise from north, from 0 up to 360. */
-export function getBearing(from: LatLng, to: LatLng): number {
+function getBearing(from: LatLng, to: LatLng): number {
   return (bearing([from.lng, from.lat], [to.lng, to.lat]) + 360) % 360;
 }
 

@@ -1,9 +1,13 @@
 /** Who is expected at a muster, and who of them is accounted for. */
 import type { RecordMap, RecordOf, Schemas } from '@/types/api';
 
+import type { AttendanceRecord } from './attendance';
 import { groupBy, sortBy } from './collections';
-import type { CheckIn } from './musters';
+import { isStored, type CheckIn } from './musters';
 import { normalizeForSearch } from './text';
+import { MINUTE_MS } from './time';
+
+const AUTO_SIGN_OUT_WINDOW_MS = 30 * MINUTE_MS;
 
 export type RosterEntry = Schemas['RosterEntry'];
 
@@ -36,6 +40,26 @@ export interface Directory {
 export function mergeRosters(rosters: RecordOf<'muster-rosters'>[]): Map<string, RosterEntry> {
   const entries = sortBy(rosters, ({ revision }) => revision).flatMap((roster) => roster.entries);
   return new Map(entries.map((entry) => [entry.userId, entry]));
+}
+
+/**
+ * Adds the people whose latest record does not show that they left before `calledAtMs`. The server's
+ * `musters/expected.py` has the same rule, but its list can be absent or behind the phone's records.
+ */
+export function extendRoster(
+  roster: ReadonlyMap<string, RosterEntry>,
+  latestRecords: Iterable<AttendanceRecord>,
+  calledAtMs: number,
+): Map<string, RosterEntry> {
+  const calledAt = new Date(calledAtMs).toISOString();
+  const autoSignOutFrom = new Date(calledAtMs - AUTO_SIGN_OUT_WINDOW_MS).toISOString();
+  const entries = new Map(roster);
+  for (const record of latestRecords) {
+    const { userId, type, at, auto } = record;
+    const isExpected = type === 'in' || at >= (auto ? autoSignOutFrom : calledAt);
+    if (isExpected && (!roster.has(userId) || !isStored(record))) entries.set(userId, record);
+  }
+  return entries;
 }
 
 export function createHeadcountPerson(
@@ -87,7 +111,7 @@ export function buildHeadcount(
 /** Returns the crews in name order, except that `firstCrewName` comes first. */
 export function groupByCrew(
   people: HeadcountPerson[],
-  firstCrewName?: string,
+  firstCrewName: string,
 ): [crewName: string, people: HeadcountPerson[]][] {
   const groups = groupBy(people, ({ crewName }) => crewName);
   return sortBy(groups, ([crewName]) => (crewName === firstCrewName ? '' : crewName));

@@ -35,7 +35,7 @@ export function getTagStatus(tag: Tag, today: string): TagStatus {
   return tag.colour !== 'red' && tag.expiresAt < today ? 'expired' : tag.colour;
 }
 
-export function getWorseStatus<Status extends SafetyStatus>(a: Status, b: Status): Status {
+function getWorseStatus<Status extends SafetyStatus>(a: Status, b: Status): Status {
   return STATUS_SEVERITY[b] > STATUS_SEVERITY[a] ? b : a;
 }
 

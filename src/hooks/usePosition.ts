@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { LocationFix, Unsubscribe } from '@/device/types';
-import { MINUTE_MS } from '@/domain/time';
+import { isFixFresh } from '@/domain/boundary';
 import { setRepeatingTimer } from '@/services/concurrency';
 
 import { useDevice } from './useRuntime';
 
-export const MAX_FIX_AGE_MS = MINUTE_MS;
 /** A watcher reports nothing while the phone is stationary, so the fix is also polled. */
 export const FIX_POLL_INTERVAL_MS = 20_000;
 
@@ -19,7 +18,7 @@ const LOCATING: Position = { status: 'locating', fix: null };
 
 /**
  * The phone's live position. Location is watched only while the screen is focused and the app is in
- * the foreground. A fix older than `MAX_FIX_AGE_MS` is dropped at the next poll.
+ * the foreground. A stale fix is dropped at the next poll.
  */
 export function usePosition(): Position {
   const { clock, lifecycle, location } = useDevice();
@@ -34,7 +33,7 @@ export function usePosition(): Position {
     let isCancelled = false;
     const subscriptions: Unsubscribe[] = [];
     const isFresh = (fix: LocationFix | null): fix is LocationFix =>
-      fix !== null && clock.now() - fix.timestamp <= MAX_FIX_AGE_MS;
+      fix !== null && isFixFresh(fix, clock.now());
 
     function handleFix(fix: LocationFix | null): void {
       if (isCancelled) return;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { FIX_POLL_INTERVAL_MS, MAX_FIX_AGE_MS } from '@/hooks/usePosition';
+import { MAX_FIX_AGE_MS } from '@/domain/boundary';
+import { FIX_POLL_INTERVAL_MS } from '@/hooks/usePosition';
 import type { RecordOf } from '@/types/api';
 
 import { createEnvelope } from '../support/records';

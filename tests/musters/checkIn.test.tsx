@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatBadgeCode } from '@/domain/badge';
+import { MIN_MARK_INTERVAL_MS } from '@/screens/musters/useMarkPresent';
 
 import { pressButton, renderApp, settleApp } from '../support/renderApp';
 import {
@@ -121,4 +122,39 @@ test.each([
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(phone.writeRequests).toHaveLength(markCount);
+});
+
+test('an offline roll call keeps someone who was just signed out automatically', async () => {
+  const signOut = { ...createSignIn(DALE.id), type: 'out' as const, auto: true, at: getTime(10) };
+  const records = { people: [DALE], 'attendance-records': [signOut] };
+
+  await renderApp({ records, link: 'musterRollCall', isConnected: false });
+
+  expect(screen.getByRole('checkbox', { name: /Dale McKinnon/ })).toBeOnTheScreen();
+});
+
+test('the headcount includes a stored sign-in that the cached roster lacks', async () => {
+  const roster = createRoster({ [DALE.id]: 'in' });
+  const records = {
+    ...RECORDS,
+    'muster-rosters': [roster],
+    'attendance-records': [createSignIn(AMAR.id)],
+  };
+
+  await renderApp({ records, link: 'musterHeadcount', isConnected: false });
+
+  expect(screen.getByLabelText('Missing: 2')).toBeOnTheScreen();
+});
+
+test.each([
+  [MIN_MARK_INTERVAL_MS - 1, 1],
+  [MIN_MARK_INTERVAL_MS, 2],
+])('two presses of Here %i ms apart account for %i', async (intervalMs, expectedCount) => {
+  const phone = await renderApp({ records: RECORDS, link: 'musterHeadcount' });
+  await pressButton('Dale McKinnon is here');
+  await settleApp(() => phone.advanceClock(intervalMs));
+
+  await pressButton('Amar Singh is here');
+
+  expect(screen.getByLabelText(`Accounted: ${expectedCount}`)).toBeOnTheScreen();
 });

@@ -1,10 +1,18 @@
-import { buildHeadcount, isUnconfirmed, mergeRosters } from '@/domain/headcount';
+import { buildHeadcount, extendRoster, isUnconfirmed, mergeRosters } from '@/domain/headcount';
 import { getActiveMuster, listCheckIns, type CheckIn } from '@/domain/musters';
 import { buildMusterReport } from '@/services/export/musterReport';
 import type { RecordReader } from '@/types/api';
 
 import { START_TIME_MS } from '../support/TestPhone';
-import { AMAR, createCheckIn, createMuster, createRoster, DALE, getTime } from './musterRecords';
+import {
+  AMAR,
+  createCheckIn,
+  createMuster,
+  createRoster,
+  createSignIn,
+  DALE,
+  getTime,
+} from './musterRecords';
 
 const DIRECTORY = { people: new Map([DALE, AMAR].map((p) => [p.id, p])), crews: new Map() };
 const ROSTER = mergeRosters([createRoster({ [DALE.id]: 'in' })]);
@@ -77,4 +85,22 @@ test('the report times each check-in from the call, and marks one made after the
   expect(blocks.at(-1)).toMatchObject({
     rows: [['Dale McKinnon', 'No crew', '09:58', '3 min 30 s', '', 'Own phone · after the end']],
   });
+});
+
+test.each([
+  ['a sign-in', { type: 'in', at: getTime(180) }, true],
+  ['a sign-out before the call', { type: 'out', at: getTime(1) }, false],
+  ['a sign-out after the call', { type: 'out', at: getTime(-1) }, true],
+  ['an automatic sign-out 30 minutes before', { type: 'out', auto: true, at: getTime(30) }, true],
+  ['an automatic sign-out 31 minutes before', { type: 'out', auto: true, at: getTime(31) }, false],
+] as const)('a person whose latest record is %s: %j is expected: %s', (_, fields, isExpected) => {
+  const record = { ...createSignIn(AMAR.id), ...fields };
+
+  expect(extendRoster(ROSTER, [record], START_TIME_MS).has(AMAR.id)).toBe(isExpected);
+});
+
+test('an earlier sign-out on the phone does not remove a person from the server list', () => {
+  const signOut = { ...createSignIn(DALE.id), type: 'out' as const };
+
+  expect(extendRoster(ROSTER, [signOut], START_TIME_MS).has(DALE.id)).toBe(true);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { MAX_CURRENT_CACHE_AGE_MS } from '@/hooks/useCacheAge';
 import type { RecordOf } from '@/types/api';
 
 import { createEnvelope, createScaffold, createTag } from '../support/records';
@@ -94,6 +95,57 @@ test('offline, an unknown code adds the age of the tag list', async () => {
   expect(screen.getByText(/The tag list was last updated just now/)).toBeOnTheScreen();
 });
 
+test('a status that the server has just confirmed has no warning', async () => {
+  await renderApp({ records: createRecords(), link: 'tagDetail/tag-1' });
+
+  expect(screen.queryByText(/^Not live/)).toBeNull();
+});
+
+test('a status is marked as not live when the phone has signal but requests fail', async () => {
+  const phone = await renderApp({ records: createRecords(), link: 'tagDetail/tag-1' });
+  phone.network.setFault('serverError');
+
+  await settleApp(() => phone.advanceClock(MINUTE_MS));
+
+  expect(screen.getByText(/^Not live/)).toBeOnTheScreen();
+});
+
+test('a status is marked as not live while an overdue pull has no response', async () => {
+  const phone = await renderApp({ records: createRecords(), link: 'tagDetail/tag-1' });
+  phone.network.setFault('delay');
+
+  await setDeviceTime(phone, START_TIME_MS + MAX_CURRENT_CACHE_AGE_MS + MINUTE_MS);
+
+  expect(screen.getByText('Not live. Updated 3 min ago')).toBeOnTheScreen();
+});
+
+test('a scaffold can be reported unsafe from its own screen', async () => {
+  await renderApp({
+    records: createRecords(),
+    link: 'scaffoldDetail/scaffold-1',
+    isConnected: false,
+  });
+  await pressButton('Report unsafe');
+  await typeText('What is wrong?', 'Bent standard');
+
+  await pressButton('Turn tag red');
+
+  expect(screen.getByText('Red tag')).toBeOnTheScreen();
+});
+
+test('a checklist that was answered on an earlier day asks for another check', async () => {
+  const phone = await renderApp({
+    records: createRecords(),
+    link: 'tagInspection/tag-1',
+    isConnected: false,
+  });
+  await selectChoice('Pass');
+
+  await setDeviceTime(phone, START_TIME_MS + DAY_MS);
+
+  expect(screen.getByText(/^These answers are old/)).toBeOnTheScreen();
+});
+
 test('a member without the tag permission can only turn a tag red', async () => {
   const permissions = ['tags:read' as const, 'scaffolds:read' as const];
   await renderApp({ records: createRecords(), permissions, link: 'tagStatusChange/tag-1' });
@@ -119,6 +171,15 @@ test('a green does not clear a red that arrived after its form opened', async ()
   expect(phone.server.database.listRecords('tag-status-changes')).toMatchObject([
     { clearedRestrictionIds: ['r0'] },
   ]);
+});
+
+test('dismantling the only red tag warns that the scaffold will read as safe', async () => {
+  const records = createRecords([RED_TAG, createTag({ id: 'tag-2', code: 'T-2' })]);
+  await renderApp({ records, link: 'tagStatusChange/tag-1' });
+
+  await selectChoice('Dismantled');
+
+  expect(screen.getByText('The scaffold will read “Safe to use”')).toBeOnTheScreen();
 });
 
 test('a new tag cannot reuse a code', async () => {

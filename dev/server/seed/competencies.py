@@ -62,5 +62,4 @@ async def seed_competencies(site: DemoSite) -> None:
     ]
     await site.writer.save_all(evaluations)
     for evaluation in evaluations:
-        if evaluation.user_id in NAMED_COMPETENCIES:
-            await site.attach_signature(evaluation, evaluation.signature_uri)
+        await site.attach_signature(evaluation, evaluation.signature_uri)

@@ -109,5 +109,5 @@ async def seed_scaffolds(site: DemoSite) -> None:
         add_generated_scaffolds(site)
     else:
         add_scaffold(site, "Silo 2 conveyor", "Unit 4", "WP-00062", 14, [("G-001", "green", 5)])
-    await site.writer.save_all(site.scaffolds)
-    await site.writer.save_all(site.tags)
+    for record in (*site.scaffolds, *site.tags):
+        await site.save_as(record.created_by, record.created_at, record)

@@ -71,7 +71,7 @@ export function ScenePin({ pin, isSelected, onPress }: Props): ReactElement {
       >
         <PinBody
           status={status}
-          text={isCluster ? `×${formatNumber(pin.count)}` : `${heightM} m`}
+          text={isCluster ? `+${formatNumber(pin.count - 1)}` : `${heightM} m`}
           isCluster={isCluster}
           isSelected={isSelected}
         />

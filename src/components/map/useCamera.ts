@@ -7,7 +7,7 @@ import type { Bounds } from '@/domain/map/ground';
 
 import type { MapAction } from './MapToolbar';
 
-export const ZOOM_STEP = 1.8;
+const ZOOM_STEP = 1.8;
 
 export interface CameraControl {
   camera: Camera;

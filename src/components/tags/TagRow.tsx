@@ -25,7 +25,9 @@ function describeTag(tag: Tag, status: TagStatus, today: string): string {
   if (status === 'dismantled') return joinParts('Dismantled', tag.entryPoint);
   if (status !== getTagStatus(tag, today)) return `Another tag on this scaffold is ${status}`;
   if (status !== 'expired') {
-    return joinParts(colour, tag.isHarnessRequired ? 'harness required' : tag.entryPoint);
+    // On a red tag, a precaution would suggest that the scaffold can be used.
+    const showsHarness = tag.isHarnessRequired && status !== 'red';
+    return joinParts(colour, showsHarness ? 'harness required' : tag.entryPoint);
   }
   const dayCount = countDaysBetween(tag.expiresAt, today);
   return `Was ${tag.colour} · expired ${dayCount === 1 ? 'yesterday' : `${dayCount} days ago`}`;

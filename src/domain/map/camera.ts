@@ -35,7 +35,7 @@ export interface Projection {
   toGround(screenPoint: Point): Point;
 }
 
-export const MIN_SCALE = 0.02;
+const MIN_SCALE = 0.02;
 export const MAX_SCALE = 20;
 
 export function createProjection(camera: Camera, { width, height }: Viewport): Projection {

@@ -28,7 +28,7 @@ export interface PlanFrame {
 
 const MAX_FOOTPRINT_COUNT = 400;
 const MIN_FOOTPRINT_PX = 3;
-const LABEL_SIZE = { width: 72, height: 16 };
+export const LABEL_SIZE = { width: 72, height: 16 };
 
 /** Puts each area's name under its lowest edge or corner, omitting names that would overlap. */
 export function layoutAreaLabels(

@@ -9,7 +9,7 @@ import {
 } from './camera';
 import { clampValue, getCenter, type Point } from './ground';
 import { clusterPins, PIN_SIZE, type Pin } from './pins';
-import { layoutAreaLabels, type AreaLabel } from './planFrame';
+import { LABEL_SIZE, layoutAreaLabels, type AreaLabel } from './planFrame';
 import { queryQuadtree, type QuadtreeNode } from './quadtree';
 import type { Scene, Tower } from './scene';
 import { createSlabPaths, type SlabPaths } from './slabPaths';
@@ -89,6 +89,15 @@ function isPinVisible({ x, y }: Point, { width, height }: Viewport): boolean {
   return x > -margin && x < width + margin && y > -margin && y < height + PIN_SIZE.height;
 }
 
+/** A label hangs below its point, and a pin stands above its own. */
+function isLabelCovered(label: AreaLabel, pin: Pin): boolean {
+  return (
+    Math.abs(pin.x - label.x) < (PIN_SIZE.width + LABEL_SIZE.width) / 2 &&
+    pin.y > label.y &&
+    pin.y - PIN_SIZE.height < label.y + LABEL_SIZE.height
+  );
+}
+
 export function computeSceneFrame(
   scene: Scene,
   camera: Camera,
@@ -126,7 +135,9 @@ export function computeSceneFrame(
   return {
     boundaryPath: scene.rings.map((ring) => createPolygonPath(ring.map(toScreen))).join(''),
     slabs: createSlabPaths(scene.areas, projection, camera.scale, visibleBounds),
-    labels: layoutAreaLabels(scene.areas, toScreen),
+    labels: layoutAreaLabels(scene.areas, toScreen).filter(
+      (label) => !pins.some((pin) => isLabelCovered(label, pin)),
+    ),
     detailLevel,
     layers: splitIntoLayers(placedTowers).map((layer) =>
       createTowerPaths(layer, towerProjection, detailLevel),

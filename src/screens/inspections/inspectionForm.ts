@@ -30,6 +30,7 @@ const checklistSchema = z
 
 export const inspectionSchema = z
   .object({
+    startedAtMs: z.number(),
     templateId: z.string(),
     templateName: z.string(),
     answers: checklistSchema,
@@ -85,7 +86,13 @@ export function createInspectionWrites(
   values: z.output<typeof inspectionSchema>,
   { id, at }: { id: string; at: string },
 ): Write[] {
-  const { release: chosenRelease, precautions, seenRestrictionIds, ...fields } = values;
+  const {
+    release: chosenRelease,
+    precautions,
+    seenRestrictionIds,
+    startedAtMs,
+    ...fields
+  } = values;
   const release = getInspectionResult(fields.answers) === 'pass' ? chosenRelease : 'none';
   const answers = fields.answers.map((answer) =>
     answer.result === 'fail' ? answer : { ...answer, note: '', photoKeys: [] },

@@ -26,6 +26,7 @@ import {
 } from '@/domain/headcount';
 import { isStored, MUSTER_TYPE_LABELS, resolveMusterId, type Muster } from '@/domain/musters';
 import { formatNumber } from '@/domain/text';
+import { useCacheAge } from '@/hooks/useCacheAge';
 import { useOlderRecords, useRecordMap, type LoadState } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -37,25 +38,26 @@ import type { RouteProps } from '@/navigation/types';
 import { HeadcountFigures } from './components/HeadcountFigures';
 import { ActiveMusterActions, ShareReportButton } from './components/HeadcountFooter';
 import { HeadcountRow } from './components/HeadcountRow';
-import {
-  NoMusterScreen,
-  RosterAge,
-  UnsentMusterNotice,
-  useIsServerReachable,
-} from './components/MusterNotices';
+import { NoMusterScreen, RosterAge, UnsentMusterNotice } from './components/MusterNotices';
 import { MusterOutcome } from './components/MusterOutcome';
 import { useCheckInActions } from './useCheckInActions';
-import { useActiveMuster, useHeadcount, useRejectedStart } from './useMuster';
+import { useMarkPresent } from './useMarkPresent';
+import { useActiveMuster, useHeadcount, useOwnCrewName, useRejectedStart } from './useMuster';
 import { usePersonStatus } from './usePersonStatus';
 
 function createSection(title: string, items: HeadcountPerson[]): ListSection<HeadcountPerson> {
   return { title, items, detail: formatNumber(items.length) };
 }
 
-function buildSections(people: HeadcountPerson[]): ListSection<HeadcountPerson>[] {
+function buildSections(
+  people: HeadcountPerson[],
+  ownCrewName: string,
+): ListSection<HeadcountPerson>[] {
   const missing = people.filter((person) => !isAccounted(person) && !isUnconfirmed(person));
   return [
-    ...groupByCrew(missing).map(([crewName, crew]) => createSection(`Missing · ${crewName}`, crew)),
+    ...groupByCrew(missing, ownCrewName).map(([crewName, crew]) =>
+      createSection(`Missing · ${crewName}`, crew),
+    ),
     createSection('Signed out, unconfirmed', people.filter(isUnconfirmed)),
     createSection('Accounted for', people.filter(isAccounted)),
   ];
@@ -73,7 +75,7 @@ function usePastMusterRecords(muster: Muster): { state: LoadState; retry(): void
 
 function ConnectionBadge(): ReactElement {
   const isLive = useStore(useRuntime().status, (state) => state.isLive);
-  if (!useIsServerReachable()) return <Badge label="Not live" tone="yellow" icon={CloudOff} />;
+  if (!useCacheAge().isCurrent) return <Badge label="Not live" tone="yellow" icon={CloudOff} />;
   if (isLive) return <Badge label="Live" tone="green" icon={Radio} />;
   return <Badge label="Every 15 s" icon={RefreshCw} />;
 }
@@ -90,13 +92,15 @@ function MusterHeadcount({
   const headcount = useHeadcount(muster);
   const download = usePastMusterRecords(muster);
   const actions = useCheckInActions(muster);
+  const markPresent = useMarkPresent(actions);
+  const ownCrewName = useOwnCrewName();
   const getStatus = usePersonStatus(muster);
-  const isServerReachable = useIsServerReachable();
+  const { isCurrent } = useCacheAge();
   const isActive = muster.status === 'active';
   const canMark = usePermission('musters:roll_call') && isActive;
   const canEnd = usePermission('musters:call') && isActive;
   const { query, setQuery, results } = useSearch(headcount.expected, getPersonSearchText);
-  const sections = useMemo(() => buildSections(results), [results]);
+  const sections = useMemo(() => buildSections(results, ownCrewName), [results, ownCrewName]);
   const isAwaitingDownload = !headcount.hasServerRoster && download.state !== 'ready';
   const loadState = isAwaitingDownload ? download.state : headcount.loadState;
   const callTime = (isActive ? formatTime : formatDateTime)(muster.calledAt);
@@ -107,7 +111,7 @@ function MusterHeadcount({
       <ListControls>
         <UnsentMusterNotice muster={muster} />
         {isMerged && <Notice tone="blue" title="Your call joined a muster that was already on" />}
-        {isActive && !isServerReachable && <RosterAge />}
+        {isActive && !isCurrent && <RosterAge />}
         <MusterOutcome muster={muster} />
         <Row>
           <Column isFlexible>
@@ -129,7 +133,7 @@ function MusterHeadcount({
     <ShareReportButton
       muster={muster}
       headcount={headcount}
-      isUpToDate={isServerReachable && download.state === 'ready'}
+      isUpToDate={isCurrent && download.state === 'ready'}
     />
   );
   return (
@@ -156,6 +160,7 @@ function MusterHeadcount({
               person={person}
               status={getStatus(person)}
               actions={canMark ? actions : undefined}
+              onMarkPresent={() => markPresent(person)}
             />
           )}
         />

@@ -17,12 +17,12 @@ import {
   type MusterType,
 } from '@/domain/musters';
 import { requireAnswer } from '@/domain/validation';
+import { useIsServerReachable } from '@/hooks/useCacheAge';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRouter } from '@/hooks/useRoutes';
 import { useProject } from '@/hooks/useSession';
 import { useNow } from '@/hooks/useTime';
 
-import { useIsServerReachable } from './components/MusterNotices';
 import { MUSTER_TYPE_ICONS } from './musterIcons';
 import { useActiveMuster } from './useMuster';
 

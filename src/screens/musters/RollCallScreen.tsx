@@ -25,12 +25,11 @@ import {
 import { formatNumber } from '@/domain/text';
 import { useRouter } from '@/hooks/useRoutes';
 import { useSearch } from '@/hooks/useSearch';
-import { useUser } from '@/hooks/useSession';
 import type { RouteProps } from '@/navigation/types';
 
 import { RosterAge } from './components/MusterNotices';
 import { useCheckInActions } from './useCheckInActions';
-import { useActiveMuster, useDirectory, useHeadcount } from './useMuster';
+import { useActiveMuster, useDirectory, useHeadcount, useOwnCrewName } from './useMuster';
 import { usePersonStatus } from './usePersonStatus';
 import { usePointSelection } from './usePointSelection';
 
@@ -59,7 +58,7 @@ export function RollCallScreen({ params }: RouteProps<'musterRollCall'>): ReactE
   const actions = useCheckInActions(muster);
   const getStatus = usePersonStatus(muster);
   const { points, point, selectPoint, isHeard } = usePointSelection(params);
-  const ownCrewName = createHeadcountPerson(useUser().id, directory).crewName;
+  const ownCrewName = useOwnCrewName();
 
   // A search also finds people who are at the muster point without having signed in.
   const everyone = useMemo(() => {

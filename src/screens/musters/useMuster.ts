@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getOpenSignIns } from '@/domain/attendance';
 import { sortBy } from '@/domain/collections';
 import {
   buildHeadcount,
+  createHeadcountPerson,
+  extendRoster,
   mergeRosters,
   type Directory,
   type Headcount,
@@ -17,6 +18,7 @@ import {
   type CheckIn,
   type Muster,
 } from '@/domain/musters';
+import { useLatestAttendance } from '@/hooks/useAttendance';
 import { useLoadState, useRecordMap, useRecords, type LoadState } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useProject, useUser } from '@/hooks/useSession';
@@ -51,6 +53,10 @@ export function useDirectory(): Directory {
   return useMemo(() => ({ people, crews }), [people, crews]);
 }
 
+export function useOwnCrewName(): string {
+  return createHeadcountPerson(useUser().id, useDirectory()).crewName;
+}
+
 function useCheckIns(muster: Muster | undefined): CheckIn[] {
   const checkIns = useRecords('muster-check-ins');
   const musters = useRecordMap('musters');
@@ -68,24 +74,26 @@ export function useOwnCheckIn(muster: Muster | undefined): CheckIn | undefined {
   return sortBy(ownCheckIns, ({ at }) => at).at(-1);
 }
 
-/** The server's expected list with this phone's unsent sign-ins, or else the cached attendance. */
-function useRoster(muster: Muster | undefined): {
+/** The server's expected list, extended from the phone's attendance until the muster has ended. */
+function useExpectedPeople(muster: Muster | undefined): {
   roster: Map<string, RosterEntry>;
   hasServerRoster: boolean;
 } {
   const allRosters = useRecords('muster-rosters');
-  const attendanceRecords = useRecords('attendance-records');
+  const latestRecords = useLatestAttendance();
+  const now = useNow();
+  const calledAtMs = muster ? Date.parse(muster.calledAt) : now;
   return useMemo(() => {
     const rosters = allRosters.filter(({ musterId }) => musterId === muster?.id);
-    const roster = mergeRosters(rosters);
-    const hasServerRoster = rosters.length > 0;
-    if (muster?.status === 'ended' && isStored(muster)) return { roster, hasServerRoster };
-    const signIns = hasServerRoster
-      ? attendanceRecords.filter((record) => !isStored(record) && record.type === 'in')
-      : getOpenSignIns(attendanceRecords).values();
-    for (const signIn of signIns) roster.set(signIn.userId, signIn);
-    return { roster, hasServerRoster };
-  }, [allRosters, attendanceRecords, muster]);
+    const serverRoster = mergeRosters(rosters);
+    const isFinal = muster?.status === 'ended' && isStored(muster);
+    return {
+      roster: isFinal
+        ? serverRoster
+        : extendRoster(serverRoster, latestRecords.values(), calledAtMs),
+      hasServerRoster: rosters.length > 0,
+    };
+  }, [allRosters, latestRecords, muster, calledAtMs]);
 }
 
 export interface LoadedHeadcount extends Headcount {
@@ -96,7 +104,7 @@ export interface LoadedHeadcount extends Headcount {
 
 /** With no muster: everyone on site, and the check-ins that no muster counts yet. */
 export function useHeadcount(muster: Muster | undefined): LoadedHeadcount {
-  const { roster, hasServerRoster } = useRoster(muster);
+  const { roster, hasServerRoster } = useExpectedPeople(muster);
   const checkIns = useCheckIns(muster);
   const directory = useDirectory();
   const loadState = useLoadState(

@@ -12,8 +12,11 @@ import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
 import { SignatureImage } from '@/components/common/SignatureImage';
 import { Column, Row } from '@/components/common/Stack';
-import { getCompetencyStatus, type CompetencyEvaluation } from '@/domain/competencies';
-import { formatDate } from '@/domain/time';
+import {
+  describeExpiry,
+  getCompetencyStatus,
+  type CompetencyEvaluation,
+} from '@/domain/competencies';
 import { useCompetencyNames, useLatestEvaluations } from '@/hooks/useCompetencies';
 import { usePersonNames } from '@/hooks/useRecords';
 import { useDateFormats, useToday } from '@/hooks/useTime';
@@ -31,9 +34,10 @@ function CompetencyDetail({ evaluation }: { evaluation: CompetencyEvaluation }):
   const getName = usePersonNames();
   const getCompetencyName = useCompetencyNames();
   const { formatDateTime } = useDateFormats();
-  const { label, tone, icon } = COMPETENCY_APPEARANCE[getCompetencyStatus(evaluation, useToday())];
+  const today = useToday();
+  const { label, tone, icon } = COMPETENCY_APPEARANCE[getCompetencyStatus(evaluation, today)];
   const isLatest = useLatestEvaluations().get(userId)?.includes(evaluation);
-  const validity = expiresAt ? `Valid to ${formatDate(expiresAt, 'D MMMM YYYY')}` : undefined;
+  const validity = expiresAt ? describeExpiry(expiresAt, today) : undefined;
   return (
     <Screen title={getCompetencyName(evaluation.templateId)} subtitle={getName(userId)}>
       <SendStateNotice entity="competency-evaluations" id={id} />

@@ -13,12 +13,11 @@ import { Notice } from '@/components/common/Notice';
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
-import { showErrorToast } from '@/components/overlay/toasts';
 import { joinParts } from '@/domain/text';
 import { useOpenSignIn } from '@/hooks/useAttendance';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { useRecord } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
-import { useDevice } from '@/hooks/useRuntime';
 import { usePermission, useUser } from '@/hooks/useSession';
 import type { RouteProps } from '@/navigation/types';
 import type { RecordOf } from '@/types/api';
@@ -30,14 +29,9 @@ interface Props {
 }
 
 function IdentityCard({ person }: Props): ReactElement {
-  const { links } = useDevice();
+  const callPerson = usePhoneCall();
   const company = useRecord('companies', person.companyId);
   const crew = useRecord('crews', person.crewId);
-  function callPerson(): void {
-    links
-      .openUrl(`tel:${person.phone.replace(/[^\d+]/g, '')}`)
-      .catch(() => showErrorToast('This phone could not call', person.phone));
-  }
   return (
     <Card>
       <Row gap="md">
@@ -48,7 +42,12 @@ function IdentityCard({ person }: Props): ReactElement {
           {person.phone !== '' && <AppText variant="secondary">{person.phone}</AppText>}
         </Column>
         {person.phone !== '' && (
-          <IconButton isOutlined icon={Phone} label={`Call ${person.name}`} onPress={callPerson} />
+          <IconButton
+            isOutlined
+            icon={Phone}
+            label={`Call ${person.name}`}
+            onPress={() => callPerson(person)}
+          />
         )}
       </Row>
     </Card>

@@ -12,17 +12,20 @@ import { ListRow } from '@/components/common/ListRow';
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
+import { Row } from '@/components/common/Stack';
 import { SummaryMetrics } from '@/components/common/SummaryMetrics';
 import { WorkPackLink } from '@/components/common/WorkPackLink';
 import { ScaffoldMaterials } from '@/components/inventory/ScaffoldMaterials';
 import { ScaffoldLeaseLink } from '@/components/leases/ScaffoldLeaseLink';
 import { TagRow } from '@/components/tags/TagRow';
 import { sortBy } from '@/domain/collections';
+import { isActive } from '@/domain/tagStatus';
 import { useRouter } from '@/hooks/useRoutes';
 import { useTagStatuses } from '@/hooks/useTagStatus';
 import type { RouteProps } from '@/navigation/types';
 import { InspectionHistory } from '@/screens/inspections/components/InspectionHistory';
 import { LoadGate, STATUS_ENTITIES } from '@/screens/tags/components/LoadGate';
+import { ReportUnsafeButton } from '@/screens/tags/components/ReportUnsafeButton';
 import { ScaffoldActions } from '@/screens/tags/components/ScaffoldActions';
 import { TagStatusBanner } from '@/screens/tags/components/TagStatusBanner';
 
@@ -39,6 +42,21 @@ function ScaffoldDetail({ scaffold }: { scaffold: Scaffold }): ReactElement {
   const { id, name, area, workPackId, heightM, lengthM, widthM } = scaffold;
   const { openRoute, canOpenRoute } = useRouter();
   const tags = sortBy(useTagStatuses().getScaffoldTags(id), (tag) => tag.status + tag.code);
+  const activeTag = tags.find(isActive);
+  const canRaiseTag = canOpenRoute('tagIssue');
+  const footer = (
+    <Row>
+      {activeTag && <ReportUnsafeButton tagId={activeTag.id} />}
+      {canRaiseTag && (
+        <Button
+          isFlexible
+          icon={Plus}
+          label="Raise a tag"
+          onPress={() => openRoute('tagIssue', { initialValues: { scaffoldId: id } })}
+        />
+      )}
+    </Row>
+  );
   return (
     <Screen
       title={name}
@@ -52,15 +70,7 @@ function ScaffoldDetail({ scaffold }: { scaffold: Scaffold }): ReactElement {
           />
         )
       }
-      footer={
-        canOpenRoute('tagIssue') && (
-          <Button
-            icon={Plus}
-            label="Raise a tag"
-            onPress={() => openRoute('tagIssue', { initialValues: { scaffoldId: id } })}
-          />
-        )
-      }
+      footer={(activeTag !== undefined || canRaiseTag) && footer}
     >
       <TagStatusBanner scaffoldId={id} />
       <SendStateNotice entity="scaffolds" id={id} />

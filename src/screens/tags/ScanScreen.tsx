@@ -8,19 +8,16 @@ import { Screen } from '@/components/common/Screen';
 import { CodeScanner } from '@/components/scan/CodeScanner';
 import { AREAS } from '@/constants/areas';
 import { findScannedTag } from '@/domain/tagStatus';
+import { useCacheAge } from '@/hooks/useCacheAge';
 import { useLoadState } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useIsConnected } from '@/hooks/useSession';
-
-import { useCopyAge } from './useCopyAge';
 
 const MAX_SHOWN_CODE_LENGTH = 24;
 
 function UnknownCodeNotice({ text }: { text: string }): ReactElement {
   const isReady = useLoadState('tags', 'scaffolds') === 'ready';
-  const isConnected = useIsConnected();
-  const copyAge = useCopyAge();
+  const { ageText, isCurrent } = useCacheAge();
   if (!isReady) {
     return (
       <Notice
@@ -30,15 +27,13 @@ function UnknownCodeNotice({ text }: { text: string }): ReactElement {
     );
   }
   const code = text.length > MAX_SHOWN_CODE_LENGTH ? 'this code' : `“${text}”`;
-  const advice = isConnected
-    ? 'Check it, and do not use the scaffold until you know.'
-    : `No signal. The tag list was last updated ${copyAge}.`;
+  const advice = isCurrent ? 'Check the code.' : `The tag list was last updated ${ageText}.`;
   return (
     <Notice
       tone="red"
       icon={CircleAlert}
       title="Tag not on this project"
-      message={`Nothing matches ${code}. ${advice}`}
+      message={`Nothing matches ${code}. ${advice} Stay off the scaffold until you know its status.`}
     />
   );
 }

@@ -13,6 +13,7 @@ import { AREAS } from '@/constants/areas';
 import { isActive, type Tag } from '@/domain/tagStatus';
 import { joinParts } from '@/domain/text';
 import { formatDate } from '@/domain/time';
+import { useCacheAge } from '@/hooks/useCacheAge';
 import { usePersonNames, useRecord } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { usePermission } from '@/hooks/useSession';
@@ -21,12 +22,12 @@ import type { RouteProps } from '@/navigation/types';
 import { InspectionHistory } from '@/screens/inspections/components/InspectionHistory';
 
 import { LoadGate, STATUS_ENTITIES } from './components/LoadGate';
+import { ReportUnsafeButton } from './components/ReportUnsafeButton';
 import { ScaffoldActions } from './components/ScaffoldActions';
 import { TagFacts } from './components/TagFacts';
 import { TagSendStateNotice } from './components/TagSendStateNotice';
 import { TagStatusBanner } from './components/TagStatusBanner';
 import { UnappliedChangeNotices } from './components/UnappliedChangeNotices';
-import { useCopyAge } from './useCopyAge';
 
 function describeChange(changes: Partial<Tag>): string {
   if (changes.code) return `Raised as ${changes.colour}`;
@@ -42,16 +43,11 @@ function TagDetail({ tag }: { tag: Tag }): ReactElement {
   const { formatDateTime } = useDateFormats();
   const getName = usePersonNames();
   const scaffold = useRecord('scaffolds', scaffoldId);
-  const copyAge = useCopyAge();
+  const { ageText } = useCacheAge();
   const canChange = usePermission('tags:manage') && isActive(tag);
   const footer = (
     <Row>
-      <Button
-        isFlexible
-        variant="secondary"
-        label="Report unsafe"
-        onPress={() => openRoute('tagStatusChange', { id, initialValues: { colour: 'red' } })}
-      />
+      <ReportUnsafeButton tagId={id} />
       {canOpenRoute('tagInspection') && (
         <Button
           isFlexible
@@ -91,7 +87,7 @@ function TagDetail({ tag }: { tag: Tag }): ReactElement {
               value={joinParts(formatDateTime(lastInspectedAt), getName(lastInspectedBy))}
             />
           )}
-          <DetailRow label="This phone’s copy" value={`Updated ${copyAge}`} />
+          <DetailRow label="This phone’s copy" value={`Updated ${ageText}`} />
         </ListCard>
       </Section>
       <HistorySection entity="tags" record={tag} describeChange={describeChange} />

@@ -20,6 +20,7 @@ import type { RouteProps } from '@/navigation/types';
 
 import { COLOUR_CHOICES } from './components/colourChoices';
 import { LoadGate, STATUS_ENTITIES } from './components/LoadGate';
+import { RemainingTagsNotice } from './components/RemainingTagsNotice';
 import { SeenRestrictions } from './components/SeenRestrictions';
 import { TagChooser } from './components/TagChooser';
 import { createStatusChangeWrites } from './statusChangeWrites';
@@ -69,8 +70,8 @@ function StatusChangeForm({ tag, initialValues = {} }: Props): ReactElement {
       colour: canManage ? (initialValues.status ?? initialValues.colour ?? values.colour) : 'red',
       reason: initialValues.reason ?? values.reason,
     }),
-    createWrites: ({ colour, isWholeScaffold, ...values }, { recordId, submittedAt }) =>
-      createStatusChangeWrites(isWholeScaffold && isActive(tag) ? activeTags : [tag], {
+    createWrites: ({ colour, ...values }, { recordId, submittedAt }) =>
+      createStatusChangeWrites(values.isWholeScaffold && isActive(tag) ? activeTags : [tag], {
         ...values,
         submissionId: recordId,
         change: colour,
@@ -78,7 +79,10 @@ function StatusChangeForm({ tag, initialValues = {} }: Props): ReactElement {
       }),
   });
   const { control } = form;
-  const [change, seenIds] = useWatch({ control, name: ['colour', 'seenRestrictionIds'] });
+  const [change, seenIds, isWholeScaffold] = useWatch({
+    control,
+    name: ['colour', 'seenRestrictionIds', 'isWholeScaffold'],
+  });
   const isRed = change === 'red';
   const scopeChoices = [
     { value: false, label: 'This tag' },
@@ -125,6 +129,7 @@ function StatusChangeForm({ tag, initialValues = {} }: Props): ReactElement {
           />
         )}
       </Card>
+      {change === 'dismantled' && !isWholeScaffold && <RemainingTagsNotice tag={tag} />}
       {!isRed && (
         <SeenRestrictions
           restrictionIds={restrictionIds}

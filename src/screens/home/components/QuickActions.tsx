@@ -11,14 +11,14 @@ import { TONES } from '@/theme/tones';
 
 const MAX_ACTION_COUNT = 5;
 
-/** An account gets the first actions that it may open. */
+/** An account gets the first actions that it may open, and only the first with each label. */
 const ACTIONS = [
   { label: 'Hazards', routeName: 'hazardAssessment' },
   { label: 'Inspect', routeName: 'inspectionRound' },
   { label: 'Raise tag', routeName: 'tagIssue' },
   { label: 'Progress', routeName: 'progressReport' },
   { label: 'Muster', routeName: 'musters' },
-  { label: 'Check in', routeName: 'musterCheckIn' },
+  { label: 'Muster', routeName: 'musterCheckIn' },
   { label: 'Briefings', routeName: 'documents' },
   { label: 'Leases', routeName: 'leases' },
   { label: 'Yard', routeName: 'inventory' },
@@ -27,7 +27,9 @@ const ACTIONS = [
 export function QuickActions(): ReactElement {
   const { openRoute, canOpenRoute } = useRouter();
   const routes = useRouteTable();
-  const actions = ACTIONS.filter(({ routeName }) => canOpenRoute(routeName));
+  const actions = ACTIONS.filter(({ routeName }) => canOpenRoute(routeName)).filter(
+    ({ label }, index, allowed) => label !== allowed[index - 1]?.label,
+  );
   return (
     <View style={styles.row}>
       {actions.slice(0, MAX_ACTION_COUNT).map(({ label, routeName }) => {

@@ -16,6 +16,7 @@ import { listRestrictionIds } from '@/domain/tagEvents';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecords } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useEventTime } from '@/screens/tags/useEventTime';
 
 import {
@@ -27,6 +28,7 @@ import {
   type InspectionTarget,
 } from '../inspectionForm';
 import { ChecklistItemCard } from './ChecklistItemCard';
+import { OldDraftNotice } from './OldDraftNotice';
 import { ReviewStep } from './ReviewStep';
 
 interface Props {
@@ -43,6 +45,7 @@ interface StepsProps extends Props {
 function InspectionSteps(props: StepsProps): ReactElement {
   const { title, target, targetName, templates, defaultTemplate } = props;
   const { replaceRoute } = useRouter();
+  const { status } = useRuntime();
   const getEventTime = useEventTime();
   const [isReviewing, setIsReviewing] = useState(false);
   const [isErrorShown, setIsErrorShown] = useState(false);
@@ -54,6 +57,7 @@ function InspectionSteps(props: StepsProps): ReactElement {
     schema: inspectionSchema,
     defaultValues: {
       ...createChecklistValues(defaultTemplate),
+      startedAtMs: status.getTrustedNow(),
       photoKeys: [],
       actionTaken: '',
       furtherAction: '',
@@ -108,6 +112,7 @@ function InspectionSteps(props: StepsProps): ReactElement {
       toolbar={<ProgressBar label="Items answered" fraction={answeredCount / answers.length} />}
       footer={<Button label="Review and sign" onPress={startReview} />}
     >
+      {answeredCount > 0 && <OldDraftNotice startedAtMs={form.getValues('startedAtMs')} />}
       {templates.length > 1 && answeredCount === 0 && (
         <ChipRow>
           {templates.map((template) => (
@@ -124,7 +129,7 @@ function InspectionSteps(props: StepsProps): ReactElement {
         <Section
           key={`${templateId}/${section}`}
           title={section}
-          detail={`${answeredCount} of ${answers.length} answered`}
+          detail={`${entries.filter(([, { result }]) => result !== null).length} of ${entries.length} answered`}
         >
           {entries.map(([index, { itemId }]) => (
             <ChecklistItemCard key={itemId} {...{ control, index, consequence, isErrorShown }} />

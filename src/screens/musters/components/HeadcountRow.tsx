@@ -9,9 +9,8 @@ import { IconButton } from '@/components/common/IconButton';
 import { Avatar, IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Stack';
-import { showErrorToast, showSuccessToast } from '@/components/overlay/toasts';
 import { isAccounted, type HeadcountPerson } from '@/domain/headcount';
-import { useDevice } from '@/hooks/useRuntime';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
 
 import type { CheckInActions } from '../useCheckInActions';
 
@@ -23,22 +22,13 @@ interface Props {
   status: string;
   /** Undefined when the user cannot mark people. */
   actions: CheckInActions | undefined;
+  onMarkPresent(): void;
 }
 
-export function HeadcountRow({ person, status, actions }: Props): ReactElement {
-  const { links } = useDevice();
+export function HeadcountRow({ person, status, actions, onMarkPresent }: Props): ReactElement {
+  const callPerson = usePhoneCall();
   const { width } = useWindowDimensions();
-  const { id, name, phone } = person;
-
-  function callPerson(): void {
-    links
-      .openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`)
-      .catch(() => showErrorToast('This phone cannot make calls', `${name}: ${phone}`));
-  }
-
-  async function markPresent(): Promise<void> {
-    if (await actions?.checkIn({ userId: id })) showSuccessToast(`${name} is here`);
-  }
+  const { name, phone } = person;
 
   if (isAccounted(person)) {
     const undoButton = actions && actions.listOwnMarks(person).length > 0 && (
@@ -58,13 +48,15 @@ export function HeadcountRow({ person, status, actions }: Props): ReactElement {
       leading={width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={name} />}
       trailing={
         <Row gap="xs">
-          {phone !== '' && <IconButton icon={Phone} label={`Call ${name}`} onPress={callPerson} />}
+          {phone !== '' && (
+            <IconButton icon={Phone} label={`Call ${name}`} onPress={() => callPerson(person)} />
+          )}
           {actions && (
             <Button
               variant="secondary"
               label="Here"
               accessibilityLabel={`${name} is here`}
-              onPress={markPresent}
+              onPress={onMarkPresent}
             />
           )}
         </Row>

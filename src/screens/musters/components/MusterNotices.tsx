@@ -1,25 +1,16 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import History from 'lucide-react-native/icons/history';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { isStored, type Muster } from '@/domain/musters';
-import { formatDuration, MINUTE_MS } from '@/domain/time';
+import { useCacheAge } from '@/hooks/useCacheAge';
 import { useSendState } from '@/hooks/useOutbox';
-import { useCacheUpdatedAt } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useNow } from '@/hooks/useTime';
-
-export function useIsServerReachable(): boolean {
-  return useStore(useRuntime().status, (state) => state.isConnected && !state.pullErrorCode);
-}
 
 /** Says what other phones have not been told yet. */
 export function UnsentMusterNotice({ muster }: { muster: Muster }): ReactElement | null {
@@ -55,16 +46,13 @@ export function UnsentMusterNotice({ muster }: { muster: Muster }): ReactElement
   );
 }
 
-/** The age of the phone's list of people. It becomes a warning while the server is out of reach. */
-export function RosterAge(): ReactElement | null {
-  const updatedAt = useCacheUpdatedAt();
-  const ageMs = useNow() - (updatedAt ?? 0);
-  const isServerReachable = useIsServerReachable();
-  if (updatedAt === null) return null;
-  const title = `List updated ${ageMs < MINUTE_MS ? 'just now' : `${formatDuration(ageMs)} ago`}`;
-  if (isServerReachable) return <AppText variant="secondary">{title}</AppText>;
+/** The age of the phone's list of people. It becomes a warning when the list may be stale. */
+export function RosterAge(): ReactElement {
+  const { ageText, isCurrent } = useCacheAge();
+  const title = `List updated ${ageText}`;
+  if (isCurrent) return <AppText variant="secondary">{title}</AppText>;
   const message = 'Later sign-ins and other phones’ check-ins are not on it.';
-  return <Notice icon={ageMs < MINUTE_MS ? CloudOff : History} title={title} message={message} />;
+  return <Notice icon={CloudOff} title={title} message={message} />;
 }
 
 export function NoMusterScreen({ title }: { title: string }): ReactElement {
@@ -73,8 +61,8 @@ export function NoMusterScreen({ title }: { title: string }): ReactElement {
     <Screen title={title} isScrollable={false}>
       <EmptyState
         icon={Siren}
-        title="No muster is on"
-        message="This phone has no active muster. If you hear the siren, follow it."
+        title="No muster on this phone"
+        message="An alert may not have reached it. If you hear the siren, follow it."
         action={
           canOpenRoute('musters') && {
             label: 'See past musters',

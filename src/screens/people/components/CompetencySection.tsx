@@ -5,8 +5,7 @@ import { ListCard, Section } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SendStateBadge } from '@/components/common/SendState';
 import { sortBy } from '@/domain/collections';
-import { getCompetencyStatus } from '@/domain/competencies';
-import { formatDate } from '@/domain/time';
+import { describeExpiry, getCompetencyStatus } from '@/domain/competencies';
 import { useCompetencyNames, useLatestEvaluations } from '@/hooks/useCompetencies';
 import { useLoadState, useRecords } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
@@ -40,7 +39,7 @@ export function CompetencySection({ userId }: { userId: string }): ReactElement 
               title={getCompetencyName(templateId)}
               subtitle={
                 isLatest && expiresAt
-                  ? `Valid to ${formatDate(expiresAt, 'D MMM YYYY')}`
+                  ? describeExpiry(expiresAt, today)
                   : `Evaluated: ${formatDay(at)}`
               }
               trailing={

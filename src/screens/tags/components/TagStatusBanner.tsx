@@ -6,11 +6,10 @@ import { STATUS_APPEARANCES } from '@/components/tags/statusAppearance';
 import { listRestrictionIds } from '@/domain/tagEvents';
 import { describePrecautions, getTagStatus, isActive, type Tag } from '@/domain/tagStatus';
 import { formatDate } from '@/domain/time';
+import { useCacheAge } from '@/hooks/useCacheAge';
 import { useOlderRecords } from '@/hooks/useRecords';
-import { useIsConnected } from '@/hooks/useSession';
 import { useTagStatuses } from '@/hooks/useTagStatus';
 
-import { useCopyAge } from '../useCopyAge';
 import { useRestrictions } from '../useRestrictions';
 import { StatusBanner } from './StatusBanner';
 
@@ -20,11 +19,10 @@ interface Props {
   tag?: Tag;
 }
 
-/** The status with its reason or precautions, and the age of the data while offline. */
+/** The status with its reason or precautions, and the age of data that may be stale. */
 export function TagStatusBanner({ scaffoldId, tag }: Props): ReactElement {
   const { today, getScaffoldTags, getScaffoldStatus, getDisplayedStatus } = useTagStatuses();
-  const isConnected = useIsConnected();
-  const copyAge = useCopyAge();
+  const { ageText, isCurrent } = useCacheAge();
   const status = tag ? getDisplayedStatus(tag) : getScaffoldStatus(scaffoldId);
   const activeTags = getScaffoldTags(scaffoldId).filter(isActive);
   const decidingTags = activeTags.filter((other) => getTagStatus(other, today) === status);
@@ -48,10 +46,10 @@ export function TagStatusBanner({ scaffoldId, tag }: Props): ReactElement {
   return (
     <>
       <StatusBanner {...STATUS_APPEARANCES[status]} message={message} />
-      {!isConnected && (
+      {!isCurrent && (
         <Notice
           icon={CloudOff}
-          title={`No signal. Updated ${copyAge}`}
+          title={`Not live. Updated ${ageText}`}
           message="If the physical tag is stricter, follow it."
         />
       )}

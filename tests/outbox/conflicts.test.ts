@@ -65,3 +65,32 @@ test('a pull does not overwrite an unsent edit', async () => {
   expect(phone.runtime.cache.getRecords('hazard-assessments').get('hazard-1')?.task).toBe('Theirs');
   expect(getVisible().status).toBe('under_review');
 });
+
+describe('when the user edits the server copy of a record that is in Conflict', () => {
+  const reapplyConflict = async () => {
+    const [conflict] = phone.items;
+    await phone.runtime.outboxService.replaceConflict(conflict, rebaseOnServerRecord(conflict));
+    await flushPromises();
+  };
+
+  beforeEach(async () => {
+    await phone.setConnected(true);
+    await editVisible({ reviewComment: 'Mine' });
+  });
+
+  test('the later edit does not undo the reapplied one', async () => {
+    await reapplyConflict();
+
+    expect(listStored()).toMatchObject([{ status: 'under_review', reviewComment: 'Mine' }]);
+  });
+
+  test('a second 409 keeps the values of both edits', async () => {
+    phone.server.database.saveRecord('hazard-assessments', createHazardAssessment());
+
+    await reapplyConflict();
+
+    expect(phone.items).toMatchObject([
+      { state: 'conflict', payload: { status: 'under_review', reviewComment: 'Mine' } },
+    ]);
+  });
+});

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/domain/time';
 import { removeExpiredItems } from '@/services/outbox/retention';
+import { createUpdate } from '@/services/outbox/writeDefinition';
 
 import { createFakeUser, FAKE_USER } from '../../dev/fakes/fakeAccounts';
 import { createHazardWrite } from '../support/records';
@@ -86,6 +87,30 @@ test('a new sync epoch resends sent items under their original keys', async () =
   expect(listStored()).toMatchObject([{ id: 'a' }]);
 });
 
+test('an unsent edit does not overtake an older one that a restore removed', async () => {
+  await phone.enqueue(createHazardWrite('a', { task: 'Older' }));
+  const [stored] = listStored();
+  phone.server.database.clear();
+  phone.server.syncEpoch = 'epoch-2';
+
+  await phone.enqueue(createUpdate('hazard-assessments', stored, { task: 'Newer' }));
+  await phone.advanceClock(5000);
+
+  expect(listStored()).toMatchObject([{ task: 'Newer' }]);
+});
+
+test('an old muster call that the server holds needs no new confirmation', async () => {
+  const payload = { musterType: 'gas', status: 'active', endReason: '' } as const;
+  await phone.enqueue({ entity: 'musters', id: 'muster-1', payload });
+  phone.device.clock.setTime(START_TIME_MS + DAY_MS);
+  phone.server.syncEpoch = 'epoch-2';
+
+  await phone.runtime.puller.pull();
+  await flushPromises();
+
+  expect(phone.items).toMatchObject([{ state: 'sent', receipt: { syncEpoch: 'epoch-2' } }]);
+});
+
 describe('when a second user signs in on a phone with unsent work', () => {
   beforeEach(async () => {
     phone.server.users = [FAKE_USER, createFakeUser('user-2', 'Dale McKinnon')];
@@ -105,6 +130,17 @@ describe('when a second user signs in on a phone with unsent work', () => {
 
   test('the second user does not see the unsent record', () => {
     expect(phone.runtime.records.getRecords('hazard-assessments').size).toBe(0);
+  });
+
+  test('the author sees the sent record before their next pull', async () => {
+    await phone.advanceClock(5000);
+    await phone.runtime.account.logOut();
+    phone.server.interceptRequest = ({ path }) =>
+      path.endsWith('/revisions') ? { status: 503, body: '' } : undefined;
+
+    await phone.signIn('user-1');
+
+    expect(phone.runtime.records.getRecords('hazard-assessments').has('a')).toBe(true);
   });
 
   test('the author’s token is revoked once the work is sent', async () => {

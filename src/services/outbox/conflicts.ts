@@ -17,6 +17,12 @@ export function listLaterEdits(items: OutboxItem[], item: OutboxItem): OutboxIte
   );
 }
 
+/** Sets the fields that `edit` changed. Its other fields can come from an older copy. */
+function applyEdit(payload: OutboxItem['payload'], edit: OutboxItem): OutboxItem['payload'] {
+  const changes = edit.changedFields.map((name) => [name, edit.payload[name]]);
+  return { ...payload, ...Object.fromEntries(changes) };
+}
+
 /** Folds `item` and the later unsent edits of its record into one Conflict. */
 export function mergeIntoConflict(
   items: OutboxItem[],
@@ -32,6 +38,7 @@ export function mergeIntoConflict(
     form: latestEdit.form && { ...latestEdit.form, base: item.form?.base ?? null },
     id: item.id,
     sequence: item.sequence,
+    payload: edits.reduce(applyEdit, latestEdit.payload),
     changedFields: [...new Set(edits.flatMap((edit) => edit.changedFields))],
     state: 'conflict',
     lastError,
@@ -69,8 +76,9 @@ export function redirectDependents(
   replacement: OutboxItem,
 ): OutboxItem[] {
   const recordKey = getItemRecordKey(original);
-  const laterEdits = listLaterEdits(items, original).map((edit) => ({
+  const laterEdits = listLaterEdits(items, original).map((edit, index, edits) => ({
     ...edit,
+    payload: edits.slice(0, index + 1).reduce(applyEdit, replacement.payload),
     recordId: replacement.recordId,
     baseRevision: replacement.baseRevision,
   }));

@@ -2,6 +2,7 @@
 import type { Clock, FileStore } from '@/device/types';
 import type { ApiClient, ApiRequest, ApiResponse } from '@/services/api/apiClient';
 import type { AuthorizedApi } from '@/services/api/authorizedApi';
+import { readSuccessBody } from '@/services/api/errors';
 import type { CacheStore } from '@/stores/cacheStore';
 import type { OutboxStore } from '@/stores/outboxStore';
 import type { RecordEnvelope, Schemas } from '@/types/api';
@@ -111,9 +112,23 @@ export function createTransmitter(dependencies: TransmitterDependencies): Transm
     return errors;
   }
 
+  /** An earlier attempt can have succeeded: its response was lost, or a restore requeued it. */
+  async function isAlreadyStored(item: OutboxItem): Promise<boolean> {
+    if (item.attempts <= 1) return false;
+    const response = await api.send(item.userId, {
+      method: 'GET',
+      path: `/${item.entity}/${item.recordId}`,
+      query: { projectId: item.projectId },
+    });
+    return (
+      response.status !== 404 && readSuccessBody<RecordEnvelope>(response).id === item.recordId
+    );
+  }
+
   async function sendRecord(item: OutboxItem): Promise<SendError | null> {
     const maxUnsentMs = getWriteDefinition(item.entity).getMaxUnsentMs?.(item.payload) ?? Infinity;
-    if (Math.abs(clock.now() - Date.parse(item.createdAt)) > maxUnsentMs) {
+    const isExpired = Math.abs(clock.now() - Date.parse(item.createdAt)) > maxUnsentMs;
+    if (isExpired && !(await isAlreadyStored(item))) {
       const detail = `item ${item.id} is older than ${maxUnsentMs} ms`;
       return { code: CONFIRMATION_EXPIRED, detail, isTransient: false };
     }

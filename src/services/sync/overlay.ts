@@ -28,7 +28,7 @@ export function planOverlay(
   for (const item of projectItems) {
     const isOwn = item.userId === userId;
     if (isOwn && isRejected(item)) rejectedRecordKeys.add(getItemRecordKey(item));
-    const isShown = isOwn && !item.receipt && !rejectedRecordKeys.has(getItemRecordKey(item));
+    const isShown = isOwn && !rejectedRecordKeys.has(getItemRecordKey(item));
     const step = { item, isShown, isRestrictOnly: !isOwn || heldIds.has(item.id) };
     const targets = Object.keys(getWriteDefinition(item.entity).effects ?? {}) as EntityName[];
     for (const entity of new Set(isShown ? [item.entity, ...targets] : targets)) {
@@ -73,14 +73,22 @@ export function applyOverlay(
   getCachedRecords: (entity: EntityName) => Records,
 ): Records {
   const cachedRecords = getCachedRecords(entity);
-  if (steps.length === 0) return cachedRecords;
+  // A sent record is missing from the cache if storage failed, or another user was signed in.
+  const isPredicted = ({ item, isShown }: OverlayStep): boolean =>
+    isShown &&
+    item.entity === entity &&
+    (cachedRecords.get(item.recordId)?.revision ?? 0) <
+      (getStoredRevision(item, getCachedRecords) ?? Infinity);
+  const activeSteps = steps.filter(
+    (step) => isPredicted(step) || getWriteDefinition(step.item.entity).effects?.[entity],
+  );
+  if (activeSteps.length === 0) return cachedRecords;
 
   const records = new Map(cachedRecords);
-  for (const { item, isShown, isRestrictOnly } of steps) {
+  for (const step of activeSteps) {
+    const { item, isRestrictOnly } = step;
     const storedRevision = getStoredRevision(item, getCachedRecords);
-    if (isShown && item.entity === entity && storedRevision === undefined) {
-      records.set(item.recordId, predictRecord(item, project, records));
-    }
+    if (isPredicted(step)) records.set(item.recordId, predictRecord(item, project, records));
     const effect = getWriteDefinition(item.entity).effects?.[entity];
     const context = { origin: item, project, records, isRestrictOnly };
     for (const changed of effect?.(item.payload, context) ?? []) {

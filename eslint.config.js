@@ -65,7 +65,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['{src,dev,bench,scripts}/**/*.{ts,tsx}'],
+    files: ['{src,dev,bench,scripts,simulation}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',

@@ -58,7 +58,7 @@ def add_scaffold(
         length_m=site.random.choice([4, 5, 6, 8, 10]),
         width_m=site.random.choice([2, 3, 4]),
         created_by=PRIYA,
-        created_at=site.get_datetime(-site.random.randint(32, 60), 9),
+        created_at=site.get_datetime(-site.random.randint(40, 68), 9),
     )
     site.scaffolds.append(scaffold)
     interval_days = site.writer.project.inspection_interval_days

@@ -28,6 +28,7 @@ import { LoadGate, STATUS_ENTITIES } from '@/screens/tags/components/LoadGate';
 import { ReportUnsafeButton } from '@/screens/tags/components/ReportUnsafeButton';
 import { ScaffoldActions } from '@/screens/tags/components/ScaffoldActions';
 import { TagStatusBanner } from '@/screens/tags/components/TagStatusBanner';
+import { UnsentEventNotice } from '@/screens/tags/components/UnsentEventNotice';
 
 import type { Scaffold } from './useScaffoldsByColour';
 
@@ -73,7 +74,9 @@ function ScaffoldDetail({ scaffold }: { scaffold: Scaffold }): ReactElement {
       footer={(activeTag !== undefined || canRaiseTag) && footer}
     >
       <TagStatusBanner scaffoldId={id} />
-      <SendStateNotice entity="scaffolds" id={id} />
+      <UnsentEventNotice scaffoldId={id}>
+        <SendStateNotice entity="scaffolds" id={id} />
+      </UnsentEventNotice>
       {tags.length > 0 && (
         <Section title="Tags">
           <ListCard>

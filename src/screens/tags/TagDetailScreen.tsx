@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { DetailRow } from '@/components/common/ListRow';
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
+import { SendStateNotice } from '@/components/common/SendState';
 import { Row } from '@/components/common/Stack';
 import { AREAS } from '@/constants/areas';
 import { isActive, type Tag } from '@/domain/tagStatus';
@@ -25,9 +26,9 @@ import { LoadGate, STATUS_ENTITIES } from './components/LoadGate';
 import { ReportUnsafeButton } from './components/ReportUnsafeButton';
 import { ScaffoldActions } from './components/ScaffoldActions';
 import { TagFacts } from './components/TagFacts';
-import { TagSendStateNotice } from './components/TagSendStateNotice';
 import { TagStatusBanner } from './components/TagStatusBanner';
 import { UnappliedChangeNotices } from './components/UnappliedChangeNotices';
+import { UnsentEventNotice } from './components/UnsentEventNotice';
 
 function describeChange(changes: Partial<Tag>): string {
   if (changes.code) return `Raised as ${changes.colour}`;
@@ -75,7 +76,9 @@ function TagDetail({ tag }: { tag: Tag }): ReactElement {
     >
       <TagStatusBanner scaffoldId={scaffoldId} tag={tag} />
       <UnappliedChangeNotices tagId={id} />
-      <TagSendStateNotice tagId={id} />
+      <UnsentEventNotice scaffoldId={scaffoldId}>
+        <SendStateNotice entity="tags" id={id} />
+      </UnsentEventNotice>
       <TagFacts tag={tag} />
       <ScaffoldActions tagCode={code} scaffoldId={scaffoldId} />
       <InspectionHistory field="scaffoldId" value={scaffoldId} />

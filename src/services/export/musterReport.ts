@@ -86,8 +86,8 @@ function buildAccountedTable(input: MusterReportInput, arrivals: CheckIn[]): Tab
     type: 'table',
     title: 'Accounted for',
     columns: [
-      { title: 'Name', weight: 4 },
-      { title: 'Crew', weight: 4 },
+      { title: 'Name', weight: 4.6 },
+      { title: 'Crew', weight: 3.8 },
       { title: 'Time', weight: 1.5 },
       { title: 'After the call', weight: 2.5 },
       { title: 'Point', weight: 2 },

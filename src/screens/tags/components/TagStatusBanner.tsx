@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common/Notice';
 import { STATUS_APPEARANCES } from '@/components/tags/statusAppearance';
 import { listRestrictionIds } from '@/domain/tagEvents';
-import { describePrecautions, getTagStatus, isActive, type Tag } from '@/domain/tagStatus';
+import {
+  describePrecautions,
+  getStatusColour,
+  getTagStatus,
+  isActive,
+  type Tag,
+} from '@/domain/tagStatus';
 import { formatDate } from '@/domain/time';
 import { useCacheAge } from '@/hooks/useCacheAge';
 import { useOlderRecords } from '@/hooks/useRecords';
@@ -19,7 +25,7 @@ interface Props {
   tag?: Tag;
 }
 
-/** The status with its reason or precautions, and the age of data that may be stale. */
+/** The status with its reason or precautions, and a warning if a usable status may be stale. */
 export function TagStatusBanner({ scaffoldId, tag }: Props): ReactElement {
   const { today, getScaffoldTags, getScaffoldStatus, getDisplayedStatus } = useTagStatuses();
   const { ageText, isCurrent } = useCacheAge();
@@ -46,7 +52,7 @@ export function TagStatusBanner({ scaffoldId, tag }: Props): ReactElement {
   return (
     <>
       <StatusBanner {...STATUS_APPEARANCES[status]} message={message} />
-      {!isCurrent && (
+      {!isCurrent && getStatusColour(status) !== 'red' && (
         <Notice
           icon={CloudOff}
           title={`Not live. Updated ${ageText}`}

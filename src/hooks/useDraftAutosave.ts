@@ -10,6 +10,8 @@ export const AUTOSAVE_DELAY_MS = 600;
 /** `saved` only after storage has confirmed the latest values. */
 export type SaveState = 'unchanged' | 'saving' | 'saved' | 'failed';
 
+export type DraftOrigin = 'blank' | 'restored' | 'heard';
+
 export interface DraftAutosave {
   saveState: SaveState;
   /** Saves shortly after the last of a run of changes. */
@@ -21,10 +23,11 @@ export interface DraftAutosave {
 }
 
 /** Also saves when the app goes to the background and when the form closes. */
-export function useDraftAutosave(getDraft: () => Draft, isRestored: boolean): DraftAutosave {
+export function useDraftAutosave(getDraft: () => Draft, origin: DraftOrigin): DraftAutosave {
   const { clock, drafts, lifecycle } = useRuntime();
-  const [saveState, setSaveState] = useState<SaveState>(isRestored ? 'saved' : 'unchanged');
-  const hasUnsavedChanges = useRef(false);
+  const [saveState, setSaveState] = useState<SaveState>(origin === 'restored' ? 'saved' : 'unchanged');
+  // Spoken values are the user's work too, so closing the form keeps them as a draft.
+  const hasUnsavedChanges = useRef(origin === 'heard');
   const cancelTimer = useRef<Unsubscribe>(undefined);
 
   const cancelSave = useCallback(() => {

@@ -14,7 +14,7 @@ import type { Write } from '@/services/outbox/writeDefinition';
 import type { Draft } from '@/stores/draftStore';
 import type { RecordEnvelope } from '@/types/api';
 
-import { useDraftAutosave, type SaveState } from './useDraftAutosave';
+import { useDraftAutosave, type DraftOrigin, type SaveState } from './useDraftAutosave';
 import { useRouter } from './useRoutes';
 import { useRuntime } from './useRuntime';
 import { useProject, useUser } from './useSession';
@@ -87,13 +87,13 @@ export function useRecordForm<
   const { clock, drafts, outboxService } = useRuntime();
   const { goBack } = useRouter();
   const route = useRoute();
-  const { id, draftId, initialValues } = (route.params ?? {}) as FormParams<FormName>;
+  const { id, draftId, initialValues, heardFields } = (route.params ?? {}) as FormParams<FormName>;
   const userId = useUser().id;
   const projectId = useProject().id;
   const applyInitialValues =
     options.applyInitialValues ?? ((values: Values): Values => ({ ...values, ...initialValues }));
 
-  const [{ openedDraft, isRestored }] = useState(() => {
+  const [{ openedDraft, origin }] = useState((): { openedDraft: Draft; origin: DraftOrigin } => {
     const blank: Draft = {
       id: createUuid(),
       userId,
@@ -106,7 +106,8 @@ export function useRecordForm<
       updatedAt: '',
     };
     const savedDraft = findDraft(drafts.getState().drafts, blank, draftId);
-    return { openedDraft: savedDraft ?? blank, isRestored: savedDraft !== undefined };
+    if (savedDraft) return { openedDraft: savedDraft, origin: 'restored' };
+    return { openedDraft: blank, origin: heardFields?.length ? 'heard' : 'blank' };
   });
 
   const form = useForm<Values, unknown, Output>({
@@ -122,7 +123,7 @@ export function useRecordForm<
     }),
     [openedDraft, getValues, clock],
   );
-  const { saveState, scheduleSave, flushSave, cancelSave } = useDraftAutosave(getDraft, isRestored);
+  const { saveState, scheduleSave, flushSave, cancelSave } = useDraftAutosave(getDraft, origin);
   const [isSubmitting, setIsSubmitting] = useState(false);
   // A ref as well as state, so that a second press in the same frame is ignored.
   const isClosing = useRef(false);

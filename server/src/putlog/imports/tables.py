@@ -20,6 +20,7 @@ MAX_FILE_BYTES = 50 * 1024 * 1024
 MAX_ROW_COUNT = 100_000
 # The header may follow a title and notes, within this many rows.
 MAX_HEADER_ROW = 30
+TOTAL_LABELS = {"total", "totals", "subtotal", "grandtotal"}
 DELIMITERS = ",;\t"
 # Appended as a last line. It ends up inside a cell only if a quote is left open.
 END_MARKER = "\N{SYMBOL FOR END OF TEXT}"
@@ -99,6 +100,14 @@ def match_header(cells: Cells, columns: Sequence[Column]) -> dict[Column, list[i
     return matches
 
 
+def is_data_row(cells: Cells, header: Cells) -> bool:
+    """Leave out empty rows, a header that repeats on each page, and totals."""
+    first_cell = next((cell for cell in cells if cell.strip()), None)
+    if first_cell is None or cells == header:
+        return False
+    return normalize_label(first_cell) not in TOTAL_LABELS
+
+
 def build_table(
     header: Cells, rows: Iterator[tuple[int, Cells]], columns: Sequence[Column]
 ) -> Table:
@@ -106,7 +115,7 @@ def build_table(
     for column, indexes in matches.items():
         if len(indexes) > 1:
             raise CommandError(f"the header has {len(indexes)} columns named {column.labels[0]!r}")
-    filled_rows = (row for row in rows if "".join(row[1]).strip() and row[1] != header)
+    filled_rows = (row for row in rows if is_data_row(row[1], header))
     data_rows = list(islice(filled_rows, MAX_ROW_COUNT + 1))
     if len(data_rows) > MAX_ROW_COUNT:
         raise CommandError(f"the file has more than {MAX_ROW_COUNT:,} rows; split it")

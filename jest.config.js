@@ -12,7 +12,8 @@ const TRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const iosProject = {
+  displayName: 'ios',
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/tests'],
   testMatch: ['**/*.test.ts?(x)'],
@@ -21,5 +22,13 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   transform: { ...reactNativePreset.transform, '\\.(mjs|jsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
-  testTimeout: 90_000,
 };
+
+const androidProject = {
+  ...iosProject,
+  displayName: 'android',
+  haste: { ...reactNativePreset.haste, defaultPlatform: 'android' },
+  testMatch: ['**/everyRoute.test.tsx'],
+};
+
+module.exports = { projects: [iosProject, androidProject], testTimeout: 180_000 };

@@ -25,7 +25,9 @@ export interface DraftAutosave {
 /** Also saves when the app goes to the background and when the form closes. */
 export function useDraftAutosave(getDraft: () => Draft, origin: DraftOrigin): DraftAutosave {
   const { clock, drafts, lifecycle } = useRuntime();
-  const [saveState, setSaveState] = useState<SaveState>(origin === 'restored' ? 'saved' : 'unchanged');
+  const [saveState, setSaveState] = useState<SaveState>(
+    origin === 'restored' ? 'saved' : 'unchanged',
+  );
   // Spoken values are the user's work too, so closing the form keeps them as a draft.
   const hasUnsavedChanges = useRef(origin === 'heard');
   const cancelTimer = useRef<Unsubscribe>(undefined);

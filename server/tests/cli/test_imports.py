@@ -23,7 +23,14 @@ TAG_HEADER = "Code,Scaffold,Colour,Expires,Entry point"
         f"Scaffold register, January\n\n{SCAFFOLDS}\n,,,,,\nTotal,,,6.5,4,2\n",
         " WIDTH ,height_m,Notes,lng,LAT,length,name\n2,6.5,x,153.15,-27.4,4, Café tower \n",
     ],
-    ids=["clean", "bom-crlf", "tabs", "decimal-commas", "title-empty-and-total-rows", "other-headers"],
+    ids=[
+        "clean",
+        "bom-crlf",
+        "tabs",
+        "decimal-commas",
+        "title-empty-and-total-rows",
+        "other-headers",
+    ],
 )
 async def test_csv_variant_gives_the_clean_result(import_text, crew, text):
     await import_text("scaffolds", text)

@@ -44,8 +44,9 @@ class Phone:
     user_id: str
     access_token: str
 
-    async def send(self, method, path, *, key=None, **options):
+    async def send(self, method, path, *, key=None, headers=(), **options):
         headers = {
+            **dict(headers),
             "Authorization": f"Bearer {self.access_token}",
             "Idempotency-Key": key or create_id(),
         }

@@ -46,7 +46,7 @@ export function useMessageDraft(parent: ThreadParent, routeDraftId?: string): Me
     }),
     [userId, projectId, parentType, parentId, clock],
   );
-  const { saveState, scheduleSave, flushSave, cancelSave } = useDraftAutosave(getDraft, false);
+  const { saveState, scheduleSave, flushSave, cancelSave } = useDraftAutosave(getDraft, 'blank');
 
   function changeText(nextText: string): void {
     latest.current = { ...latest.current, text: nextText };

@@ -103,6 +103,13 @@ export class Phone {
     await this.page.evaluate((value) => window.putlog.network.setFault(value), fault);
   }
 
+  /** Leaves every later request unanswered. */
+  async holdRequests(): Promise<void> {
+    await this.page.evaluate(() => {
+      XMLHttpRequest.prototype.send = () => undefined;
+    });
+  }
+
   /** Opens `putlog://<path>`, such as `hazardDetail/hazard-1`. */
   async openLink(path: string): Promise<void> {
     await this.page.evaluate((url) => window.putlog.device.links.emit(url), `putlog://${path}`);
@@ -117,12 +124,16 @@ export class Phone {
     await expect(this.syncBar).toContainText('All sent');
   }
 
+  /** Lists and maps lay out again after they mount or resize, and signal no completion. */
+  async waitForLayout(): Promise<void> {
+    await this.page.waitForTimeout(350);
+  }
+
   /** Writes `screenshots/<width>/<name>.png` at each size. */
-  async captureScreen(name: string): Promise<void> {
-    for (const size of SCREENSHOT_SIZES) {
+  async captureScreen(name: string, sizes = SCREENSHOT_SIZES): Promise<void> {
+    for (const size of sizes) {
       await this.page.setViewportSize(size);
-      // Lists and maps lay out again after a resize, and signal no completion.
-      await this.page.waitForTimeout(350);
+      await this.waitForLayout();
       await this.page.screenshot({ path: `screenshots/${size.width}/${name}.png` });
     }
   }

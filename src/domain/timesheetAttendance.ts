@@ -14,7 +14,7 @@ import {
 } from './timesheets';
 
 /** An entry agrees with attendance when its start and end are each within this. */
-export const ATTENDANCE_TOLERANCE_MS = 30 * MINUTE_MS;
+const ATTENDANCE_TOLERANCE_MS = 30 * MINUTE_MS;
 
 export type EntryFlag = 'overlap' | 'tooLong' | 'notSignedIn' | 'notSignedOut' | 'timesDiffer';
 

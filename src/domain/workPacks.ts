@@ -5,7 +5,7 @@ import { addDays } from './time';
 export type WorkPack = RecordOf<'work-packs'>;
 export type Activity = WorkPack['activity'];
 
-export const MAX_WORK_PACK_NUMBER = 99_999;
+const MAX_WORK_PACK_NUMBER = 99_999;
 
 export const BUILD_TYPES = [
   'Tower',

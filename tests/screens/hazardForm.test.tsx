@@ -3,15 +3,26 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AUTOSAVE_DELAY_MS } from '@/hooks/useDraftAutosave';
 
 import { createHazardAssessment } from '../support/records';
-import { drawSignature, pressButton, renderApp, settleApp, typeText } from '../support/renderApp';
+import {
+  drawSignature,
+  pressButton,
+  renderApp,
+  renderPhone,
+  settleApp,
+  typeText,
+} from '../support/renderApp';
 import type { TestPhone } from '../support/TestPhone';
+
+async function signForm() {
+  await pressButton('Sign as Priya Nair');
+  drawSignature();
+  await pressButton('Save signature');
+}
 
 async function fillForm() {
   await typeText('Task', 'Add a lift');
   await pressButton('Falls');
-  await pressButton('Sign as Priya Nair');
-  drawSignature();
-  await pressButton('Save signature');
+  await signForm();
 }
 
 async function listDraftKeys(phone: TestPhone) {
@@ -52,6 +63,31 @@ test('an incomplete form shows its errors and sends nothing', async () => {
   expect(phone.writeRequests).toEqual([]);
 });
 
+test.each(['Task', 'Control 1'])(
+  'editing %s after signing clears the signatures',
+  async (label) => {
+    await renderApp({ link: 'hazardAssessment' });
+    await fillForm();
+
+    await typeText(label, 'Something else');
+
+    expect(screen.getByRole('button', { name: 'Sign as Priya Nair' })).toBeOnTheScreen();
+    expect(screen.getByText('Signatures cleared')).toBeOnTheScreen();
+  },
+);
+
+test('a draft keeps its signatures across a restart', async () => {
+  const phone = await renderApp({ link: 'hazardAssessment' });
+  await fillForm();
+  await settleApp(() => phone.advanceClock(AUTOSAVE_DELAY_MS));
+
+  await settleApp(() => screen.unmount());
+  await renderPhone(phone);
+
+  expect(await screen.findByLabelText('Task')).toHaveDisplayValue('Add a lift');
+  expect(screen.queryByRole('button', { name: 'Sign as Priya Nair' })).toBeNull();
+});
+
 test('submitting turns the draft into one outbox item', async () => {
   const phone = await renderApp({ link: 'hazardAssessment', isConnected: false });
   await fillForm();
@@ -73,6 +109,7 @@ test('editing a rejected item replaces it', async () => {
   await pressButton(/^Outbox:/);
   await pressButton('Edit');
   await typeText('Task', 'Add two lifts');
+  await signForm();
   await pressButton('Submit for review');
 
   expect(screen.getByText('All sent')).toBeOnTheScreen();

@@ -203,7 +203,7 @@ describe('progress reports', () => {
     const { database } = phone.server;
     await typeText('What held you up', 'Wind');
     await settleApp(() => phone.advanceClock(AUTOSAVE_DELAY_MS));
-    database.saveRecord('progress-reports', { ...report, status: 'filed' });
+    await settleApp(() => database.saveRecord('progress-reports', { ...report, status: 'filed' }));
     await settleApp(() => phone.runtime.puller.pull());
 
     await pressButton('Save progress');

@@ -28,6 +28,12 @@ async function restartApp(phone: TestPhone): Promise<void> {
 }
 
 describe('a thread', () => {
+  // FlatList updates its cells on a timeout, which would otherwise fire outside act().
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+  );
+  afterEach(() => jest.useRealTimers());
+
   test('marks an offline message as waiting', async () => {
     await openThread(false);
     await typeText('Message', 'On my way');

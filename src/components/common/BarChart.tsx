@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
-import { RADIUS, SPACING } from '@/constants/spacing';
+import { RADIUS, SIZES, SPACING } from '@/constants/spacing';
 import { formatNumber } from '@/domain/text';
 
 import { AppText } from './AppText';
@@ -20,7 +20,9 @@ export interface Bar {
   onPress?(): void;
 }
 
-export function BarChart({ title, bars }: { title?: string; bars: Bar[] }): ReactElement {
+/** Renders nothing when no bar has a value or an action. */
+export function BarChart({ title, bars }: { title?: string; bars: Bar[] }): ReactElement | null {
+  if (bars.every(({ value, onPress }) => value === 0 && !onPress)) return null;
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
   return (
     <Column gap="sm">
@@ -54,7 +56,13 @@ export function BarChart({ title, bars }: { title?: string; bars: Bar[] }): Reac
 
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
+  cell: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
   bar: { width: '64%', borderRadius: RADIUS.chip, backgroundColor: COLORS.borderStrong },
   highlighted: { backgroundColor: COLORS.text },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -31,7 +31,11 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: SPACING.xxxl,
   },
+  action: { minWidth: 180 },
   text: { textAlign: 'center' },
 });

@@ -43,7 +43,7 @@ export function LoadStateView({ state, onRetry }: Props): ReactElement {
         icon={CloudOff}
         tone="yellow"
         title="Not on this phone yet"
-        message="It downloads by itself when you have signal, and then opens without."
+        message="It downloads by itself when you have signal. After that it works offline."
       />
     );
   }

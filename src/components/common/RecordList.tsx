@@ -12,6 +12,7 @@ import { SectionTitle } from './Card';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { LoadStateView } from './LoadStateView';
 import { Column } from './Stack';
+import { IsDataCompleteContext } from './SummaryMetrics';
 
 export interface ListSection<Item> {
   /** A section without a title has no heading. */
@@ -63,6 +64,7 @@ function ListPlaceholder<Item>(props: Props<Item>): ReactElement {
 /** A virtualised list with headings, pull to refresh, and its loading and empty states. */
 export function RecordList<Item extends { id: string }>(props: Props<Item>): ReactElement {
   const { sections, renderItem, header, footer } = props;
+  const isReady = props.loadState === 'ready';
   const { puller } = useRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const entries = useMemo(() => flattenSections(sections), [sections]);
@@ -87,8 +89,8 @@ export function RecordList<Item extends { id: string }>(props: Props<Item>): Rea
           </View>
         )
       }
-      ListHeaderComponent={<>{header}</>}
-      ListFooterComponent={<>{footer}</>}
+      ListHeaderComponent={<IsDataCompleteContext value={isReady}>{header}</IsDataCompleteContext>}
+      ListFooterComponent={<>{isReady && footer}</>}
       ListEmptyComponent={<ListPlaceholder {...props} />}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
@@ -16,18 +16,22 @@ export interface Metric {
   onPress?(): void;
 }
 
+/** False inside a list whose records are still to download, where a figure would mislead. */
+export const IsDataCompleteContext = createContext(true);
+
 /** The strip of two to four figures above a list. */
 export function SummaryMetrics({ metrics }: { metrics: Metric[] }): ReactElement {
+  const isDataComplete = useContext(IsDataCompleteContext);
   return (
     <View style={styles.strip}>
       {metrics.map(({ label, value, tone, onPress }, index) => {
-        const text = typeof value === 'number' ? formatNumber(value) : value;
+        const valueText = typeof value === 'number' ? formatNumber(value) : value;
         const Cell = onPress ? Touchable : View;
         return (
           <Cell
             key={label}
             accessible
-            aria-label={`${label}: ${text}`}
+            aria-label={`${label}: ${isDataComplete ? valueText : 'not downloaded yet'}`}
             {...(onPress && { onPress })}
             style={[styles.cell, index > 0 && styles.dividedCell]}
           >
@@ -36,11 +40,11 @@ export function SummaryMetrics({ metrics }: { metrics: Metric[] }): ReactElement
             </AppText>
             <AppText
               variant="figure"
-              color={tone && TONES[tone].text}
+              color={tone && isDataComplete && value !== 0 ? TONES[tone].text : undefined}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
-              {text}
+              {isDataComplete ? valueText : '–'}
             </AppText>
           </Cell>
         );

@@ -16,7 +16,7 @@ import { useDevice, useRuntime } from '@/hooks/useRuntime';
 
 import { FieldFrame, useField, type FieldProps } from './Field';
 
-export const MAX_PHOTO_COUNT = 20;
+const MAX_PHOTO_COUNT = 20;
 
 const SOURCES = [
   { source: 'camera', icon: Camera, label: 'Take photo' },

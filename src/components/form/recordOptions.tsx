@@ -52,17 +52,3 @@ export function useScaffoldOptions(): Option[] {
     [scaffolds],
   );
 }
-
-/** The value of each option is the tag's code. */
-export function useTagCodeOptions(): Option[] {
-  const tags = useRecords('tags');
-  const scaffolds = useRecordMap('scaffolds');
-  return useMemo(() => {
-    const activeTags = tags.filter((tag) => tag.status === 'active');
-    return sortBy(activeTags, ({ code }) => code).map(({ code, scaffoldId, entryPoint }) => ({
-      value: code,
-      label: code,
-      description: joinParts(scaffolds.get(scaffoldId)?.name, entryPoint),
-    }));
-  }, [tags, scaffolds]);
-}

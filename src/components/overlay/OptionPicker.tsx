@@ -13,7 +13,7 @@ import { SearchInput } from '@/components/common/Input';
 import { ListRow } from '@/components/common/ListRow';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
-import { toggleItem } from '@/domain/collections';
+import { sortBy, toggleItem } from '@/domain/collections';
 import { useSearch } from '@/hooks/useSearch';
 
 import { useModals } from './ModalHost';
@@ -118,6 +118,11 @@ function MultiplePicker<Value extends string>(
   props: MultiplePick<Value> & { onDone(): void },
 ): ReactElement {
   const [values, setValues] = useState(props.values);
+  // The order is fixed on opening, so that a row does not move when it is pressed.
+  const [selectedFirst] = useState(() => {
+    const selectedValues = new Set(props.values);
+    return sortBy(props.options, ({ value }) => (selectedValues.has(value) ? 0 : 1));
+  });
 
   function toggleValue(value: Value): void {
     const nextValues = toggleItem(values, value);
@@ -128,7 +133,7 @@ function MultiplePicker<Value extends string>(
   return (
     <>
       <OptionList
-        options={props.options}
+        options={selectedFirst}
         renderRow={(option) => (
           <ListRow
             title={option.label}

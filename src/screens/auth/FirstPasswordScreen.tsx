@@ -12,7 +12,7 @@ import { PasswordChangeForm } from './components/PasswordChangeForm';
 export function FirstPasswordScreen({ user }: { user: User }): ReactElement {
   const { account } = useRuntime();
   return (
-    <AuthLayout title="Choose a password" subtitle={`${user.name}, use 10 or more characters.`}>
+    <AuthLayout title="Choose a password" subtitle={`Signed in as ${user.name}`}>
       <PasswordChangeForm user={user} />
       <Button
         variant="link"

@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { Chip, ChipRow } from '@/components/common/Chip';
+import { ChipSelector } from '@/components/common/ChipSelector';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { SearchInput } from '@/components/common/Input';
@@ -29,14 +29,14 @@ import { DownloadAllCard } from './components/DownloadAllCard';
 import { useDocumentFiles } from './useDocumentFiles';
 import { useSignatureIndex } from './useSignatures';
 
-const FILTER_LABELS = {
-  all: 'All',
-  toSign: 'To sign',
-  hse: 'HSE',
-  briefing: 'Briefings',
-  toolbox: 'Toolbox talks',
+const FILTERS = {
+  all: { label: 'All' },
+  toSign: { label: 'To sign' },
+  hse: { label: 'HSE' },
+  briefing: { label: 'Briefings' },
+  toolbox: { label: 'Toolbox talks' },
 };
-type DocumentFilter = keyof typeof FILTER_LABELS;
+type DocumentFilter = keyof typeof FILTERS;
 
 const TALK_FORM_OPTIONS: Option<'dailyBriefing' | 'toolboxTalk'>[] = [
   {
@@ -120,16 +120,7 @@ export function DocumentListScreen(): ReactElement {
         header={
           <ListControls>
             <SearchInput placeholder="Topic or name" value={query} onChange={setQuery} />
-            <ChipRow>
-              {Object.entries(FILTER_LABELS).map(([name, label]) => (
-                <Chip
-                  key={name}
-                  label={label}
-                  isSelected={name === filter}
-                  onPress={() => setFilter(name as DocumentFilter)}
-                />
-              ))}
-            </ChipRow>
+            <ChipSelector options={FILTERS} value={filter} onChange={setFilter} />
             <DownloadAllCard {...documentFiles} />
           </ListControls>
         }

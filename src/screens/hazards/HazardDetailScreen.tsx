@@ -1,7 +1,8 @@
 import History from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
-import { ListCard, Section } from '@/components/common/Card';
+import { AppText } from '@/components/common/AppText';
+import { Card, ListCard, Section } from '@/components/common/Card';
 import { HistorySection } from '@/components/common/HistorySection';
 import { IconTile } from '@/components/common/IconTile';
 import { DetailRow, ListRow } from '@/components/common/ListRow';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
 import { SignatureImage } from '@/components/common/SignatureImage';
 import { WorkPackLink } from '@/components/common/WorkPackLink';
+import { getStatusAppearance } from '@/components/hazards/HazardRow';
 import {
   canRevise,
   HAZARD_STATUS_LABELS,
@@ -24,7 +26,6 @@ import { useDateFormats } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
 import { HazardActions } from './components/HazardActions';
-import { getStatusAppearance } from './components/HazardRow';
 import { HazardSummary } from './components/HazardSummary';
 import { useHazardViewer } from './useHazardViewer';
 
@@ -86,22 +87,28 @@ function HazardDetail({ assessment }: { assessment: HazardAssessment }): ReactEl
         }
       />
       <SendStateNotice entity="hazard-assessments" id={id} />
-      <ListCard>
-        <DetailRow label="Task" value={task} />
-        <DetailRow
-          label="Raised by"
-          value={joinParts(getName(assessment.createdBy), formatDateTime(assessment.createdAt))}
-        />
-        {workPackId && <WorkPackLink workPackId={workPackId} />}
-        {parentId && (
-          <ListRow
-            title={`Version ${version - 1}`}
-            subtitle="The assessment that this one revises"
-            leading={<IconTile icon={History} />}
-            onPress={() => openRoute('hazardDetail', { id: parentId })}
-          />
-        )}
-      </ListCard>
+      <Card>
+        <AppText variant="header">{task}</AppText>
+        <AppText variant="secondary">
+          {joinParts(
+            `Raised by ${getName(assessment.createdBy)}`,
+            formatDateTime(assessment.createdAt),
+          )}
+        </AppText>
+      </Card>
+      {(workPackId || parentId) && (
+        <ListCard>
+          {workPackId && <WorkPackLink workPackId={workPackId} />}
+          {parentId && (
+            <ListRow
+              title={`Version ${version - 1}`}
+              subtitle="The assessment that this one revises"
+              leading={<IconTile icon={History} />}
+              onPress={() => openRoute('hazardDetail', { id: parentId })}
+            />
+          )}
+        </ListCard>
+      )}
       <HazardSummary assessment={assessment} />
       <SignOffSection assessment={assessment} />
       <HistorySection

@@ -3,13 +3,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { BarChart } from '@/components/common/BarChart';
-import { Chip, ChipRow } from '@/components/common/Chip';
+import { ChipSelector } from '@/components/common/ChipSelector';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchInput } from '@/components/common/Input';
 import { OlderRecordsLoader } from '@/components/common/OlderRecordsLoader';
 import { ListControls, RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
-import { SummaryMetrics } from '@/components/common/SummaryMetrics';
+import { SummaryMetrics, type Metric } from '@/components/common/SummaryMetrics';
+import { HazardRow } from '@/components/hazards/HazardRow';
 import { countByDay } from '@/domain/charts';
 import { sortBy } from '@/domain/collections';
 import { isAwaitingReview, isOpen, type HazardAssessment } from '@/domain/hazards';
@@ -20,29 +21,25 @@ import { useProject } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
-import { HazardRow } from './components/HazardRow';
-
 const FILTERS = {
-  open: { label: 'Open', isMatch: isOpen },
-  toReview: { label: 'To review', isMatch: isAwaitingReview },
-  closed: { label: 'Closed', isMatch: (assessment: HazardAssessment) => !isOpen(assessment) },
+  open: { label: 'Open', emptyTitle: 'No open assessments' },
+  toReview: { label: 'To review', emptyTitle: 'Nothing to review' },
+  toRevise: { label: 'Sent back', emptyTitle: 'Nothing to revise' },
+  approved: { label: 'Approved', emptyTitle: 'Nothing to sign off' },
+  closed: { label: 'Closed', emptyTitle: 'Nothing closed lately' },
 };
 export type HazardFilter = keyof typeof FILTERS;
 
-function SafetyFigures({ assessments }: { assessments: HazardAssessment[] }): ReactElement {
-  const openAssessments = assessments.filter(isOpen);
-  const countStatus = (status: HazardAssessment['status']): number =>
-    openAssessments.filter((assessment) => assessment.status === status).length;
-  return (
-    <SummaryMetrics
-      metrics={[
-        { label: 'Open', value: openAssessments.length },
-        { label: 'To review', value: assessments.filter(isAwaitingReview).length, tone: 'orange' },
-        { label: 'To revise', value: countStatus('revision_requested'), tone: 'red' },
-        { label: 'Approved', value: countStatus('approved'), tone: 'green' },
-      ]}
-    />
-  );
+function listByFilter(assessments: HazardAssessment[]): Record<HazardFilter, HazardAssessment[]> {
+  const all = sortBy(assessments, ({ createdAt }) => createdAt, 'descending');
+  const open = all.filter(isOpen);
+  return {
+    open,
+    toReview: open.filter(isAwaitingReview),
+    toRevise: open.filter(({ status }) => status === 'revision_requested'),
+    approved: open.filter(({ status }) => status === 'approved'),
+    closed: all.filter((assessment) => !isOpen(assessment)),
+  };
 }
 
 export function HazardListScreen({ params }: RouteProps<'hazardAssessments'>): ReactElement {
@@ -52,16 +49,13 @@ export function HazardListScreen({ params }: RouteProps<'hazardAssessments'>): R
   const getName = usePersonNames();
   const assessments = useRecords('hazard-assessments');
   const [filter, setFilter] = useState(params.filter ?? 'open');
-  const filtered = useMemo(
-    () => sortBy(assessments.filter(FILTERS[filter].isMatch), (a) => a.createdAt, 'descending'),
-    [assessments, filter],
-  );
+  const lists = useMemo(() => listByFilter(assessments), [assessments]);
   const getSearchText = useCallback(
     ({ task, workPackId, createdBy }: HazardAssessment) =>
       [task, workPackId, getName(createdBy)].join(' '),
     [getName],
   );
-  const { query, setQuery, results } = useSearch(filtered, getSearchText);
+  const { query, setQuery, results } = useSearch(lists[filter], getSearchText);
   const bars = useMemo(
     () =>
       countByDay(
@@ -71,6 +65,11 @@ export function HazardListScreen({ params }: RouteProps<'hazardAssessments'>): R
       ),
     [assessments, today, timeZone],
   );
+  const createMetric = (name: HazardFilter): Metric => ({
+    label: FILTERS[name].label,
+    value: lists[name].length,
+    onPress: () => setFilter(name),
+  });
   const createAction = canOpenRoute('hazardAssessment') && {
     label: 'New hazard assessment',
     onPress: () => openRoute('hazardAssessment'),
@@ -87,24 +86,22 @@ export function HazardListScreen({ params }: RouteProps<'hazardAssessments'>): R
         sections={[{ items: results }]}
         header={
           <>
-            <SafetyFigures assessments={assessments} />
+            <SummaryMetrics
+              metrics={[
+                createMetric('open'),
+                { ...createMetric('toReview'), tone: 'orange' },
+                { ...createMetric('toRevise'), tone: 'red' },
+                { ...createMetric('approved'), tone: 'green' },
+              ]}
+            />
             <ListControls>
-              <BarChart title="Raised by day" bars={bars} />
+              {query === '' && <BarChart title="Raised by day" bars={bars} />}
               <SearchInput
                 placeholder="Task, work pack or name"
                 value={query}
                 onChange={setQuery}
               />
-              <ChipRow>
-                {Object.entries(FILTERS).map(([name, { label }]) => (
-                  <Chip
-                    key={name}
-                    label={label}
-                    isSelected={name === filter}
-                    onPress={() => setFilter(name as HazardFilter)}
-                  />
-                ))}
-              </ChipRow>
+              <ChipSelector options={FILTERS} value={filter} onChange={setFilter} />
             </ListControls>
           </>
         }
@@ -114,7 +111,7 @@ export function HazardListScreen({ params }: RouteProps<'hazardAssessments'>): R
         onClearFilters={query !== '' && (() => setQuery(''))}
         empty={{
           icon: ShieldCheck,
-          title: 'None in this list',
+          title: FILTERS[filter].emptyTitle,
           message: 'Do a hazard assessment before each task, and again when conditions change.',
           action: createAction && { ...createAction, label: 'Start one' },
         }}

@@ -47,7 +47,12 @@ export function MenuScreen(): ReactElement {
             <SearchInput placeholder="Area or form" value={query} onChange={setQuery} />
           </ListControls>
         }
-        empty={{ icon: SearchX, title: 'No matches', message: 'Try other words.' }}
+        empty={{
+          icon: SearchX,
+          title: 'No matches',
+          message: 'Try other words.',
+          action: { label: 'Clear search', onPress: () => setQuery('') },
+        }}
         renderItem={({ id, title, area }) => (
           <ListRow
             title={title}

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { ListCard, Section } from '@/components/common/Card';
-import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { DetailRow } from '@/components/common/ListRow';
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { ScaffoldLink } from '@/components/common/ScaffoldLink';
 import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
+import { MaterialRow } from '@/components/inventory/MaterialRow';
 import { sumBy } from '@/domain/collections';
 import { MOVEMENT_LABELS, type Movement } from '@/domain/inventory';
-import { formatItemName } from '@/domain/materials';
-import { formatCount, formatNumber, joinParts } from '@/domain/text';
-import { usePersonNames, useRecordMap } from '@/hooks/useRecords';
+import { formatCount, joinParts } from '@/domain/text';
+import { usePersonNames } from '@/hooks/useRecords';
 import { useDateFormats } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
 function MovementDetail({ movement }: { movement: Movement }): ReactElement {
   const { id, movementType, scaffoldId, materials, note, shortfallItemIds } = movement;
-  const items = useRecordMap('inventory-items');
   const getName = usePersonNames();
   const { formatDateTime } = useDateFormats();
   const pieceCount = sumBy(materials, ({ qty }) => qty);
@@ -34,12 +32,11 @@ function MovementDetail({ movement }: { movement: Movement }): ReactElement {
       </ListCard>
       <Section title="Materials" detail={formatCount(pieceCount, 'piece')}>
         <ListCard>
-          {materials.map(({ itemId, qty }) => (
-            <ListRow
-              key={itemId}
-              title={formatItemName(items.get(itemId))}
-              subtitle={shortfallItemIds.includes(itemId) ? 'More than the yard held' : undefined}
-              trailing={<AppText variant="header">{formatNumber(qty)}</AppText>}
+          {materials.map((line) => (
+            <MaterialRow
+              key={line.itemId}
+              line={line}
+              note={shortfallItemIds.includes(line.itemId) ? 'More than the yard held' : undefined}
             />
           ))}
         </ListCard>

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Chip, ChipRow } from '@/components/common/Chip';
+import { ChipSelector } from '@/components/common/ChipSelector';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchInput } from '@/components/common/Input';
 import { OlderRecordsLoader } from '@/components/common/OlderRecordsLoader';
@@ -18,6 +18,7 @@ import { useToday } from '@/hooks/useTime';
 import { LeaseRow } from './components/LeaseRow';
 import { useLeaseSearch } from './useLeaseSearch';
 
+const FILTERS = { current: { label: 'Current' }, ended: { label: 'Off hire' } };
 const CURRENT_TITLES = ['Starts soon', 'In minimum period', 'Past minimum period'] as const;
 const ENDED_TITLES = ['Off hire'] as const;
 type SectionTitle = (typeof CURRENT_TITLES | typeof ENDED_TITLES)[number];
@@ -49,7 +50,8 @@ export function LeaseListScreen(): ReactElement {
   const { openRoute, canOpenRoute } = useRouter();
   const today = useToday();
   const allLeases = useRecords('leases');
-  const [isShowingEnded, setIsShowingEnded] = useState(false);
+  const [filter, setFilter] = useState<keyof typeof FILTERS>('current');
+  const isShowingEnded = filter === 'ended';
   const leases = useMemo(() => sortBy(allLeases, ({ start }) => start, 'descending'), [allLeases]);
   const { query, setQuery, results } = useLeaseSearch(leases);
   const sections = useMemo(() => {
@@ -78,16 +80,7 @@ export function LeaseListScreen(): ReactElement {
             <LeaseFigures leases={leases} today={today} />
             <ListControls>
               <SearchInput placeholder="Scaffold or recipient" value={query} onChange={setQuery} />
-              <ChipRow>
-                {[false, true].map((isEnded) => (
-                  <Chip
-                    key={String(isEnded)}
-                    label={isEnded ? 'Off hire' : 'Current'}
-                    isSelected={isEnded === isShowingEnded}
-                    onPress={() => setIsShowingEnded(isEnded)}
-                  />
-                ))}
-              </ChipRow>
+              <ChipSelector options={FILTERS} value={filter} onChange={setFilter} />
             </ListControls>
           </>
         }

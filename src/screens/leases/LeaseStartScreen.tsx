@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/common/Card';
@@ -14,6 +14,7 @@ import { formatHirePeriod } from '@/components/leases/leaseAppearance';
 import { DEFAULT_MINIMUM_DAYS, findOverlappingLease, MAX_MINIMUM_DAYS } from '@/domain/leases';
 import { formatCount } from '@/domain/text';
 import { formatDate } from '@/domain/time';
+import { useChangeEffect } from '@/hooks/useChangeEffect';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
@@ -55,12 +56,7 @@ export function LeaseStartScreen({ params }: RouteProps<'leaseStart'>): ReactEle
   const overlap = findOverlappingLease(otherLeases, scaffoldId ?? '', { start: date, end: null });
 
   // A signature covers the terms that were shown when it was made.
-  const terms = [scaffoldId, date, minimumDays].join();
-  const previousTerms = useRef(terms);
-  useEffect(() => {
-    if (previousTerms.current !== terms) setValue('signatureUri', null);
-    previousTerms.current = terms;
-  }, [terms, setValue]);
+  useChangeEffect([scaffoldId, date, minimumDays], () => setValue('signatureUri', null));
 
   return (
     <FormScreen

@@ -49,7 +49,10 @@ export function OutboxScreen(): ReactElement {
         ]}
         header={
           <Column gap="lg" style={styles.header}>
-            <OutboxNotices otherUsersCount={otherUsersItems.length} />
+            <OutboxNotices
+              hasUnsentItems={waitingItems.length + failedItems.length > 0}
+              otherUsersCount={otherUsersItems.length}
+            />
             {failedItems.length > 0 && (
               <Section title="Needs you">
                 {failedItems.map((item) => (

@@ -11,6 +11,8 @@ import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
 import { WorkPackLink } from '@/components/common/WorkPackLink';
+import { MaterialRow } from '@/components/inventory/MaterialRow';
+import { STATUS_APPEARANCES } from '@/components/progressReports/ReportRow';
 import {
   describeCrewHours,
   formatLabourHours,
@@ -22,14 +24,11 @@ import {
 import { joinParts } from '@/domain/text';
 import { formatDate, formatDuration, MINUTE_MS } from '@/domain/time';
 import { ACTIVITY_LABELS } from '@/domain/workPacks';
+import { useCanAddToReport } from '@/hooks/useCanAddToReport';
 import { usePersonNames } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useDateFormats } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
-
-import { MaterialRow } from './components/MaterialRow';
-import { STATUS_APPEARANCES } from './components/ReportRow';
-import { useCanAddToReport } from './useCanAddToReport';
 
 function describeChange(changes: Partial<ProgressReport>, isFirst: boolean): string {
   if (changes.status === 'filed') return 'Filed';

@@ -15,13 +15,13 @@ import {
 } from '@/domain/progressReports';
 import { joinParts } from '@/domain/text';
 import { formatDate } from '@/domain/time';
+import { useCanAddToReport } from '@/hooks/useCanAddToReport';
 import type { RouteProps } from '@/navigation/types';
 
 import { OpenReportNotice } from './components/OpenReportNotice';
 import { ReportDetailsFields } from './components/ReportDetailsFields';
 import { ReportSectionFields } from './components/ReportSectionFields';
 import { ProgressReportDetail } from './ProgressReportDetailScreen';
-import { useCanAddToReport } from './useCanAddToReport';
 import { useReportForm } from './useReportForm';
 
 type Props = RouteProps<'progressReport'>;

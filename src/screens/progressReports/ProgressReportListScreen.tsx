@@ -9,9 +9,10 @@ import { OlderRecordsLoader } from '@/components/common/OlderRecordsLoader';
 import { ListControls, RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SummaryMetrics } from '@/components/common/SummaryMetrics';
+import { ReportRow } from '@/components/progressReports/ReportRow';
 import { AREAS } from '@/constants/areas';
+import { PAST_WEEK_OFFSETS, sumByDate } from '@/domain/charts';
 import { sortBy, sumBy } from '@/domain/collections';
-import { PAST_WEEK_OFFSETS, sumByDate } from '@/domain/dateTotals';
 import {
   formatLabourHours,
   isOpenReport,
@@ -25,13 +26,11 @@ import { useUser } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
-import { ReportRow } from './components/ReportRow';
-
 const FILTERS = {
-  all: { label: 'All' },
-  open: { label: 'Open' },
-  today: { label: 'Today' },
-  mine: { label: 'Mine' },
+  all: { label: 'All', emptyTitle: 'No recent reports' },
+  open: { label: 'Open', emptyTitle: 'No open reports' },
+  today: { label: 'Today', emptyTitle: 'No reports today' },
+  mine: { label: 'Mine', emptyTitle: 'You have no recent reports' },
 };
 export type ReportFilter = keyof typeof FILTERS;
 
@@ -116,7 +115,7 @@ export function ProgressReportListScreen({ params }: RouteProps<'progressReports
         onClearFilters={query !== '' && (() => setQuery(''))}
         empty={{
           icon: AREAS.progressReports.icon,
-          title: 'None in this list',
+          title: FILTERS[filter].emptyTitle,
           message: 'Start a report in the morning, add to it as you go, and file it at the end.',
           action: createAction && { ...createAction, label: 'Start one' },
         }}

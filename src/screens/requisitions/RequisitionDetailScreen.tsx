@@ -16,6 +16,7 @@ import { SendStateNotice } from '@/components/common/SendState';
 import { Row } from '@/components/common/Stack';
 import { WorkPackLink } from '@/components/common/WorkPackLink';
 import { ThreadLink } from '@/components/messages/ThreadLink';
+import { OVERDUE_STYLE, STATUS_STYLES } from '@/components/requisitions/RequisitionRow';
 import { ScaffoldRow } from '@/components/tags/ScaffoldRow';
 import { TagRow } from '@/components/tags/TagRow';
 import {
@@ -38,7 +39,6 @@ import { useDateFormats, useToday } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
 import { RequisitionActions } from './components/RequisitionActions';
-import { OVERDUE_STYLE, STATUS_STYLES } from './components/RequisitionRow';
 
 function describeChange({ status }: Partial<Requisition>): string {
   return status ? REQUISITION_STATUS_LABELS[status] : 'Edited';

@@ -144,7 +144,7 @@ function RequisitionForm({ requisition, initialValues = {} }: Props): ReactEleme
       </Card>
       {!isRaisedFromTag && <ScopeTagsField control={control} />}
       <Card>
-        <DateTimeField control={control} name="dueDate" label="Due date" mode="date" />
+        <DateTimeField control={control} name="dueDate" label="Due date" mode="date" isOptional />
         <ChoiceField
           control={control}
           name="priority"

@@ -9,9 +9,10 @@ import { OlderRecordsLoader } from '@/components/common/OlderRecordsLoader';
 import { ListControls, RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SummaryMetrics, type Metric } from '@/components/common/SummaryMetrics';
+import { RequisitionRow } from '@/components/requisitions/RequisitionRow';
 import { AREAS } from '@/constants/areas';
+import { NEXT_WEEK_OFFSETS, sumByDate } from '@/domain/charts';
 import { sortBy } from '@/domain/collections';
-import { NEXT_WEEK_OFFSETS, sumByDate } from '@/domain/dateTotals';
 import {
   getRequisitionSearchText,
   isAwaitingApproval,
@@ -26,13 +27,11 @@ import { useSearch } from '@/hooks/useSearch';
 import { useToday } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
-import { RequisitionRow } from './components/RequisitionRow';
-
 const FILTERS = {
-  open: { label: 'Open' },
-  toApprove: { label: 'To approve' },
-  overdue: { label: 'Overdue' },
-  closed: { label: 'Closed' },
+  open: { label: 'Open', emptyTitle: 'No open requisitions' },
+  toApprove: { label: 'To approve', emptyTitle: 'Nothing to approve' },
+  overdue: { label: 'Overdue', emptyTitle: 'Nothing overdue' },
+  closed: { label: 'Closed', emptyTitle: 'Nothing closed lately' },
 };
 export type RequisitionFilter = keyof typeof FILTERS;
 
@@ -109,7 +108,7 @@ export function RequisitionListScreen({ params }: RouteProps<'requisitions'>): R
         onClearFilters={query !== '' && (() => setQuery(''))}
         empty={{
           icon: AREAS.requisitions.icon,
-          title: 'None in this list',
+          title: FILTERS[filter].emptyTitle,
           message: 'Raise a requisition to have a scaffold built, modified or dismantled.',
           action: createAction && { ...createAction, label: 'Raise one' },
         }}

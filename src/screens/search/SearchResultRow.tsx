@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { RequisitionRow } from '@/components/requisitions/RequisitionRow';
 import { ScaffoldRow } from '@/components/tags/ScaffoldRow';
 import { TagRow } from '@/components/tags/TagRow';
+import { WorkPackRow } from '@/components/workPacks/WorkPackRow';
 import { joinParts } from '@/domain/text';
 import { useRecord } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import type { RecordOf } from '@/types/api';
 
-import { RequisitionRow } from '../requisitions/components/RequisitionRow';
-import { WorkPackRow } from '../workPacks/components/WorkPackRow';
 import type { SearchGroup } from './useSearchIndexes';
 
 function PersonRow({ person }: { person: RecordOf<'people'> }): ReactElement {

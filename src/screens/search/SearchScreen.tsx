@@ -83,7 +83,7 @@ export function SearchScreen(): ReactElement {
         empty={{
           icon: Search,
           title: 'Search this project',
-          message: `Finds ${groupNames}. It works without signal.`,
+          message: `Works without signal. Covers ${groupNames}.`,
         }}
       />
     </Screen>

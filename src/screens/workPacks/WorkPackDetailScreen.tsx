@@ -14,8 +14,13 @@ import { Screen } from '@/components/common/Screen';
 import { SendStateNotice } from '@/components/common/SendState';
 import { Row } from '@/components/common/Stack';
 import { SummaryMetrics } from '@/components/common/SummaryMetrics';
+import { HazardRow } from '@/components/hazards/HazardRow';
+import { MaterialRow } from '@/components/inventory/MaterialRow';
+import { ReportRow } from '@/components/progressReports/ReportRow';
+import { RequisitionRow } from '@/components/requisitions/RequisitionRow';
 import { ScaffoldRow } from '@/components/tags/ScaffoldRow';
 import { TagRow } from '@/components/tags/TagRow';
+import { WorkPackStatusBadge } from '@/components/workPacks/WorkPackRow';
 import { sortBy, sumBy } from '@/domain/collections';
 import { addMaterialLines } from '@/domain/materials';
 import { formatLabourHours } from '@/domain/progressReports';
@@ -28,13 +33,8 @@ import { useTagStatuses } from '@/hooks/useTagStatus';
 import { useDateFormats } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
-import { HazardRow } from '../hazards/components/HazardRow';
-import { MaterialRow } from '../progressReports/components/MaterialRow';
-import { ReportRow } from '../progressReports/components/ReportRow';
-import { RequisitionRow } from '../requisitions/components/RequisitionRow';
 import { DrawingsSection } from './components/Drawings';
 import { ThreadsSection } from './components/ThreadsSection';
-import { WorkPackStatusBadge } from './components/WorkPackRow';
 import { useWorkPackRecords } from './useWorkPackRecords';
 
 function describeChange({ status }: Partial<WorkPack>, isFirst: boolean): string {

@@ -124,6 +124,7 @@ function WorkPackForm({ workPack }: { workPack?: WorkPack }): ReactElement {
           label="Planned date"
           hint="Progress reports start with this activity, build type and date."
           mode="date"
+          isOptional
         />
       </Card>
       <Card>

@@ -8,17 +8,16 @@ import { SearchInput } from '@/components/common/Input';
 import { ListControls, RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SummaryMetrics, type Metric } from '@/components/common/SummaryMetrics';
+import { WorkPackRow } from '@/components/workPacks/WorkPackRow';
 import { AREAS } from '@/constants/areas';
+import { NEXT_WEEK_OFFSETS, sumByDate } from '@/domain/charts';
 import { sortBy } from '@/domain/collections';
-import { NEXT_WEEK_OFFSETS, sumByDate } from '@/domain/dateTotals';
 import { getWorkPackSearchText, listDueWorkPacks, type WorkPack } from '@/domain/workPacks';
 import { useLoadState, useRecords } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useSearch } from '@/hooks/useSearch';
 import { useToday } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
-
-import { WorkPackRow } from './components/WorkPackRow';
 
 const FILTERS = {
   all: { label: 'All' },

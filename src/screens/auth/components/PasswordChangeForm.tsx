@@ -39,7 +39,12 @@ export function PasswordChangeForm(props: { user: User; onChanged?(): void }): R
   const currentLabel = user.mustChangePassword ? 'Temporary password' : 'Current password';
   const fields = [
     { name: 'currentPassword', label: currentLabel, autoComplete: 'current-password' },
-    { name: 'newPassword', label: 'New password', autoComplete: 'new-password' },
+    {
+      name: 'newPassword',
+      label: 'New password',
+      autoComplete: 'new-password',
+      hint: `${MIN_PASSWORD_LENGTH} or more characters`,
+    },
   ] as const;
 
   const changePassword = handleSubmit(async (request) => {

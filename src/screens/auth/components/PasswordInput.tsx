@@ -7,10 +7,15 @@ import { Input, type InputProps } from '@/components/common/Input';
 import { FieldFrame } from '@/components/form/Field';
 import { COLORS } from '@/constants/colors';
 
-export function PasswordInput({ error, ...props }: InputProps & { error?: string }): ReactElement {
+interface Props extends InputProps {
+  hint?: string;
+  error?: string;
+}
+
+export function PasswordInput({ hint, error, ...props }: Props): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <FieldFrame label={props.label} error={error}>
+    <FieldFrame label={props.label} hint={hint} error={error}>
       <Input
         autoCapitalize="none"
         autoComplete="current-password"

@@ -7,6 +7,7 @@ import { ListCard } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { showStorageErrorToast } from '@/components/overlay/toasts';
+import { formatCount } from '@/domain/text';
 import { useRuntime } from '@/hooks/useRuntime';
 
 export function ProjectList({ onKeepProject }: { onKeepProject?(): void }): ReactElement {
@@ -24,7 +25,7 @@ export function ProjectList({ onKeepProject }: { onKeepProject?(): void }): Reac
         <ListRow
           key={id}
           title={name}
-          subtitle={`${inspectionIntervalDays}-day inspections`}
+          subtitle={`Tags last ${formatCount(inspectionIntervalDays, 'day')}`}
           leading={<IconTile icon={Factory} tone="brand" />}
           trailing={id === activeProjectId ? <Badge label="Current" tone="green" /> : undefined}
           onPress={() => selectProject(id)}

@@ -69,7 +69,7 @@ export function DocumentViewer({ fileKey, byteCount }: Props): ReactElement {
         icon={CloudOff}
         tone="yellow"
         title="Not on this phone yet"
-        message="Open it once with signal, or use Download all. It then opens without."
+        message="Open it once with signal, or use Download all. After that it works offline."
       />
     );
   }

@@ -5,12 +5,12 @@ import { useEffect, type ReactElement } from 'react';
 import { RecordList } from '@/components/common/RecordList';
 import { RecordLoader } from '@/components/common/RecordLoader';
 import { Screen } from '@/components/common/Screen';
+import { HazardRow } from '@/components/hazards/HazardRow';
 import { sortBy } from '@/domain/collections';
 import type { HazardAssessment, HazardViewer } from '@/domain/hazards';
 import { useLoadState, useRecords } from '@/hooks/useRecords';
 
 import { useHazardViewer } from '../useHazardViewer';
-import { HazardRow } from './HazardRow';
 
 interface Props {
   title: string;

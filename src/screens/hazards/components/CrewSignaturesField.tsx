@@ -8,6 +8,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { SignatureImage } from '@/components/common/SignatureImage';
 import { FieldFrame, useField } from '@/components/form/Field';
 import { useSignatureSheet } from '@/components/form/SignatureField';
+import { showErrorToast } from '@/components/overlay/toasts';
+import { useChangeEffect } from '@/hooks/useChangeEffect';
 import { usePersonNames } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -18,7 +20,7 @@ export function CrewSignaturesField(props: { control: Control<HazardFormValues> 
   const { clock } = useRuntime();
   const getName = usePersonNames();
   const requestSignature = useSignatureSheet();
-  const userIds = useWatch({ control, name: 'userIds' });
+  const [userIds, task, hazards] = useWatch({ control, name: ['userIds', 'task', 'hazards'] });
   const {
     value: signatures,
     onChange,
@@ -27,7 +29,14 @@ export function CrewSignaturesField(props: { control: Control<HazardFormValues> 
     control,
     name: 'signatures',
     label: 'Signatures',
-    hint: 'Pass the phone to each person.',
+    hint: 'Pass the phone to each person. Changing the task or hazards clears the signatures.',
+  });
+
+  // A signature covers the task and hazards that were shown when it was made.
+  useChangeEffect([task, hazards], () => {
+    if (signatures.length === 0) return;
+    onChange([]);
+    showErrorToast('Signatures cleared', 'The assessment changed, so the crew must sign again.');
   });
 
   function collectSignature(userId: string): void {

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -39,7 +40,7 @@ export function HazardRowsField({ control }: { control: Control<HazardFormValues
       </ChipRow>
       {fields.map((field, index) => (
         <Card key={field.id}>
-          <Row gap="xs" style={{ alignItems: 'flex-end' }}>
+          <Row gap="xs" style={styles.hazard}>
             <Column isFlexible>
               <TextField
                 control={control}
@@ -64,9 +65,11 @@ export function HazardRowsField({ control }: { control: Control<HazardFormValues
       <Button
         variant="secondary"
         icon={Plus}
-        label="Add another hazard"
+        label={fields.length === 0 ? 'Add your own hazard' : 'Add another hazard'}
         onPress={() => append({ text: '', control: '' }, { shouldFocus: false })}
       />
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ hazard: { alignItems: 'flex-end' } });

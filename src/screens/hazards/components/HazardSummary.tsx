@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { ListCard, Section } from '@/components/common/Card';
 import { Avatar } from '@/components/common/IconTile';
-import { DetailRow, ListRow } from '@/components/common/ListRow';
+import { ListRow } from '@/components/common/ListRow';
 import { SignatureImage } from '@/components/common/SignatureImage';
+import { SPACING } from '@/constants/spacing';
 import type { HazardAssessment } from '@/domain/hazards';
 import { usePersonNames } from '@/hooks/useRecords';
 import { useDateFormats } from '@/hooks/useTime';
@@ -19,7 +22,10 @@ export function HazardSummary({ assessment }: { assessment: HazardAssessment }):
       <Section title="Hazards and controls">
         <ListCard>
           {hazards.map(({ text, control }, index) => (
-            <DetailRow key={index} label={text} value={control} />
+            <View key={index} style={styles.hazard}>
+              <AppText variant="strong">{text}</AppText>
+              <AppText>{control}</AppText>
+            </View>
           ))}
         </ListCard>
       </Section>
@@ -48,3 +54,7 @@ export function HazardSummary({ assessment }: { assessment: HazardAssessment }):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hazard: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -16,8 +16,14 @@ interface Props {
 }
 
 export function LeaseRow({ lease, today, onPress }: Props): ReactElement {
-  const { label, tone, icon } = LEASE_APPEARANCES[getLeaseStatus(lease, today)];
+  const status = getLeaseStatus(lease, today);
+  const { label, tone, icon } = LEASE_APPEARANCES[status];
   const dayCount = countDaysOnHire(lease, today);
+  const labels = {
+    upcoming: label,
+    onHire: `Day ${dayCount}`,
+    offHired: formatCount(dayCount, 'day'),
+  };
   return (
     <ListRow
       title={useRecord('scaffolds', lease.scaffoldId)?.name ?? 'Scaffold'}
@@ -25,7 +31,7 @@ export function LeaseRow({ lease, today, onPress }: Props): ReactElement {
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         <SendStateBadge entity="leases" id={lease.id}>
-          <Badge label={dayCount > 0 ? formatCount(dayCount, 'day') : label} tone={tone} />
+          <Badge label={labels[status]} tone={tone} />
         </SendStateBadge>
       }
       onPress={onPress}

@@ -12,13 +12,18 @@ import { useRouter } from '@/hooks/useRoutes';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
 
-export function OutboxNotices({ otherUsersCount }: { otherUsersCount: number }): ReactElement {
+interface Props {
+  hasUnsentItems: boolean;
+  otherUsersCount: number;
+}
+
+export function OutboxNotices({ hasUnsentItems, otherUsersCount }: Props): ReactElement {
   const { openRoute } = useRouter();
   const { isSessionExpired, isClockWrong } = useSyncSummary();
   const quarantinedCount = useStore(useRuntime().status, (state) => state.quarantinedCount);
   return (
     <>
-      {isSessionExpired ? (
+      {isSessionExpired && (
         <Notice
           tone="red"
           icon={KeyRound}
@@ -26,7 +31,8 @@ export function OutboxNotices({ otherUsersCount }: { otherUsersCount: number }):
           message="Nothing is lost. Enter your password again to carry on."
           action={{ label: 'Enter password', onPress: () => openRoute('reauthentication') }}
         />
-      ) : (
+      )}
+      {!isSessionExpired && hasUnsentItems && (
         <Notice
           tone="green"
           icon={ShieldCheck}

@@ -48,10 +48,10 @@ function CrewFields({ control }: FieldsProps): ReactElement {
       />
       <Row style={styles.times}>
         <Column isFlexible>
-          <DateTimeField control={control} name="startTime" label="Start" mode="time" />
+          <DateTimeField control={control} name="startTime" label="Start" mode="time" isOptional />
         </Column>
         <Column isFlexible>
-          <DateTimeField control={control} name="endTime" label="Finish" mode="time" />
+          <DateTimeField control={control} name="endTime" label="Finish" mode="time" isOptional />
         </Column>
       </Row>
       {minuteCount > 0 && (

@@ -8,12 +8,11 @@ import { ListRow } from '@/components/common/ListRow';
 import { SendStateBadge } from '@/components/common/SendState';
 import { formatLabourHours, isOwnReport, type ProgressReport } from '@/domain/progressReports';
 import { joinParts } from '@/domain/text';
+import { useCanAddToReport } from '@/hooks/useCanAddToReport';
 import { usePersonNames } from '@/hooks/useRecords';
 import { useRouter } from '@/hooks/useRoutes';
 import { useUser } from '@/hooks/useSession';
 import { useDateFormats } from '@/hooks/useTime';
-
-import { useCanAddToReport } from '../useCanAddToReport';
 
 export const STATUS_APPEARANCES = {
   open: { label: 'Open', tone: 'purple', icon: FilePen },

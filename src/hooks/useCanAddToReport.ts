@@ -1,5 +1,5 @@
 import { isOpenReport, isOwnReport, type ProgressReport } from '@/domain/progressReports';
-import { usePermission, useUser } from '@/hooks/useSession';
+import { usePermission, useUser } from './useSession';
 
 /** Its creator, its field-copy author and work pack managers may add to a report until it is filed. */
 export function useCanAddToReport(report: ProgressReport): boolean {

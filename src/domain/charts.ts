@@ -3,7 +3,7 @@ import { addDays, formatDate, getTimestamp } from './time';
 export const PAST_WEEK_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 export const NEXT_WEEK_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 
-interface DailyCount {
+export interface DailyCount {
   label: string;
   value: number;
   isHighlighted: boolean;

@@ -89,6 +89,16 @@ test('after a lost response, each record is stored once and the next batch is sm
   expect(phone.items.every(({ state }) => state === 'sent')).toBe(true);
 });
 
+test('batching continues after a small batch gets no response', async () => {
+  phone.network.setFault('dropRequest');
+  await enqueueBacklog(6);
+
+  phone.network.setFault('none');
+  await phone.advanceClock(5000);
+
+  expect(listBatchSizes()).toEqual([6, 5]);
+});
+
 test('a Wi-Fi login page acknowledges nothing', async () => {
   phone.network.setFault('loginPage');
 

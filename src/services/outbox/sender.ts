@@ -104,8 +104,9 @@ export function createSender(dependencies: Dependencies): Sender {
       for (const { item, error } of outcome.errors) await recordError('normal', item, error);
       return undoAttempt(outcome.unattemptedItems);
     }
-    // A smaller request may fit a weak signal, or a proxy's limit.
-    batchSizeLimit = Math.floor(items.length / 2);
+    // A smaller request may fit a weak signal, or a proxy's limit. Only a refusal ends batching.
+    const minSizeLimit = outcome.error.isTransient ? MIN_BATCH_SIZE : 0;
+    batchSizeLimit = Math.max(Math.floor(items.length / 2), minSizeLimit);
     // Any of the items may be stored, so each keeps one attempt. The first carries the backoff.
     await outbox.updateProgress(items, () => ({ state: 'pending', attempts: 1 }));
     if (outcome.error.isTransient) {

@@ -74,14 +74,19 @@ export async function runRestore(backend: Backend): Promise<RunResult> {
     await createBackup(backend, directory);
     await sendForms(phone);
     await editWorkPack(phone, ownId, 'Sent after the backup');
-    await editWorkPack(phone, sharedId, 'Sent after the backup');
     await sendForms(phone);
+    await editWorkPack(otherPhone, sharedId, 'Sent after the backup');
+    await otherPhone.sendOutbox();
+    await phone.pullRecords();
     const cursor = await getLatestRevision(backend);
     phone.setConnected(false);
     await editWorkPack(phone, ownId, 'Unsent at the restore');
+    // Its baseRevision is one that the restore removes. It must become a Conflict.
+    await editWorkPack(phone, sharedId, 'Unsent at the restore');
 
     await restoreBackup(backend, directory);
     await otherPhone.pullRecords();
+    await otherPhone.sendOutbox();
     await editWorkPack(otherPhone, sharedId, 'Written after the restore');
     do await sendForms(otherPhone);
     while ((await getLatestRevision(backend)) <= cursor && ledger.length < 200);

@@ -26,6 +26,12 @@
         border-radius: 28px;
         box-shadow: 0 12px 40px #1a1a2e33;
       }
+      /* A covered screen keeps its layout, as on a phone. With `display: none`, FlashList measures
+         every row as 0 high and renders the whole list. */
+      #phone [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #phone input,
       #phone textarea {
         outline: none;

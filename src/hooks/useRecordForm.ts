@@ -39,6 +39,8 @@ export interface RecordFormOptions<Values extends FieldValues, Output, Base> {
    */
   applyInitialValues?(values: Values): Values;
   createWrites(output: Output, context: SubmitContext<Base>): Write[];
+  /** Omits the "Saved on device" toast after submission. */
+  isSilent?: boolean;
   /** Runs once the writes are stored. By default the form closes. */
   onSubmitted?(output: Output, context: SubmitContext<Base>): void;
 }
@@ -172,7 +174,7 @@ export function useRecordForm<
       showStorageErrorToast();
       return;
     }
-    showSavedToast();
+    if (!options.isSilent) showSavedToast();
     if (options.onSubmitted) options.onSubmitted(output, context);
     else goBack();
   }

@@ -55,6 +55,8 @@ export function MusterStartScreen(): ReactElement {
     createWrites: ({ musterType }, { recordId }) => [
       { entity: 'musters', id: recordId, payload: { musterType, status: 'active', endReason: '' } },
     ],
+    // A success toast would cover the banner that says that nobody has been alerted.
+    isSilent: true,
     onSubmitted: (_, { recordId }) => replaceRoute('musterHeadcount', { id: recordId }),
   });
   const overlap = activeMuster && !form.isSubmitting && describeOverlap(activeMuster, now);

@@ -3,18 +3,19 @@
 import asyncio
 import logging
 import signal
+import time
 from contextlib import suppress
 from typing import Annotated
 from uuid import uuid4
 
 import typer
 import uvicorn
-from sqlalchemy import update
+from sqlalchemy import func, update
 
 from putlog.cli.support import open_session, run_async
 from putlog.jobs.worker import run_worker
 from putlog.migrations.upgrade import upgrade_database
-from putlog.projects.models import ServerState
+from putlog.projects.models import ProjectCounter, ServerState
 from putlog.settings import DatabaseSettings, Settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 30
@@ -83,4 +84,8 @@ async def rotate_sync_epoch() -> None:
     """Run after restoring a backup, so that phones resend their last 7 days and pull again."""
     async with open_session() as session:
         await session.exec(update(ServerState).values(sync_epoch=str(uuid4())))
+        # Phones hold revisions that the restore removed. A new write must exceed them all, or an
+        # unsent edit could replace it without a conflict. No counter grows by one per millisecond.
+        revision = func.greatest(ProjectCounter.revision, int(time.time() * 1000))
+        await session.exec(update(ProjectCounter).values(revision=revision))
     typer.echo("Phones will resend their recent work.")

@@ -23,6 +23,7 @@ export const MAX_UNSENT_START_MS = 10 * MINUTE_MS;
 const EARLY_CHECK_IN_WINDOW_MS = 15 * MINUTE_MS;
 /** How long a check-in stays on screen while the phone knows of no muster. */
 const UNMATCHED_DISPLAY_MS = 2 * HOUR_MS;
+const RECENT_END_WINDOW_MS = 30 * MINUTE_MS;
 
 /** Whether the server has stored the record. */
 export function isStored({ revision }: { revision: number }): boolean {
@@ -36,6 +37,12 @@ export function isStored({ revision }: { revision: number }): boolean {
 export function getActiveMuster(musters: Iterable<Muster>): Muster | undefined {
   const activeMusters = [...musters].filter(({ status }) => status === 'active');
   return sortBy(activeMusters, ({ revision }) => revision || Infinity).at(-1);
+}
+
+export function findRecentlyEndedMuster(musters: Muster[], nowMs: number): Muster | undefined {
+  const latest = sortBy(musters, ({ endedAt }) => endedAt ?? '').at(-1);
+  const isRecent = latest?.endedAt && nowMs - Date.parse(latest.endedAt) <= RECENT_END_WINDOW_MS;
+  return isRecent ? latest : undefined;
 }
 
 /** Whether a start at `nowMs` joins `activeMuster`. Otherwise it replaces it. */

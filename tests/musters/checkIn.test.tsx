@@ -158,3 +158,21 @@ test.each([
 
   expect(screen.getByLabelText(`Accounted: ${expectedCount}`)).toBeOnTheScreen();
 });
+
+test.each([
+  [30, 1],
+  [31, 0],
+])(
+  '%i minutes after a muster ends, the check-in screen has %i notice of it',
+  async (ageMinutes, noticeCount) => {
+    const muster = createMuster({
+      status: 'ended',
+      calledAt: getTime(45),
+      endedAt: getTime(ageMinutes),
+    });
+
+    await renderApp({ records: { musters: [muster] }, link: 'musterCheckIn' });
+
+    expect(screen.queryAllByText(/^The last muster ended at/)).toHaveLength(noticeCount);
+  },
+);

@@ -20,6 +20,7 @@ import { useDateFormats } from '@/hooks/useTime';
 import type { RouteProps } from '@/navigation/types';
 
 import { CHECK_IN_APPEARANCES } from './checkInAppearance';
+import { RecentEndNotice } from './components/RecentEndNotice';
 import { useCheckInActions } from './useCheckInActions';
 import { useActiveMuster, useOwnCheckIn } from './useMuster';
 import { usePointSelection } from './usePointSelection';
@@ -88,6 +89,7 @@ export function CheckInScreen({ params }: RouteProps<'musterCheckIn'>): ReactEle
         />
       }
     >
+      {!muster && <RecentEndNotice />}
       <StatusCard checkIn={ownCheckIn} hasMuster={muster !== undefined} />
       {points.length > 0 && (
         <FieldFrame

@@ -18,6 +18,8 @@ def create_api_router() -> APIRouter:
         responses={"4XX": {"model": ErrorBody}},
         generate_unique_id_function=lambda route: route.name,
     )
+    # Routes are matched in order, and check-ins arrive in the largest bursts.
+    router.include_router(musters_router)
     router.include_router(health.router)
     router.include_router(accounts_router)
     router.include_router(projects_router)
@@ -25,7 +27,6 @@ def create_api_router() -> APIRouter:
     router.include_router(batch_router)
     router.include_router(media_router)
     router.include_router(live_router)
-    router.include_router(musters_router)
     for entity in ENTITIES.values():
         router.include_router(create_entity_router(entity))
     return router

@@ -1,5 +1,6 @@
 """The application factory. `putlog serve` runs it."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,9 +21,22 @@ from putlog.middleware import (
 from putlog.request_log import RequestLogMiddleware
 from putlog.settings import Settings
 
+# Net allocations between collections. Python's default is 700 to 2,000, by version.
+GC_ALLOCATION_THRESHOLD = 200_000
+
+
+def configure_garbage_collector() -> None:
+    """Collect less often, and skip the objects that start-up created.
+
+    With the defaults, 2,000 open requests make the collector scan the whole heap repeatedly.
+    """
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    configure_garbage_collector()
     async with app.state.broadcaster.listen():
         yield
     await app.state.engine.dispose()

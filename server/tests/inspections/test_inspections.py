@@ -102,3 +102,13 @@ def test_starter_checklists_cover_every_target_type():
     target_types = [template.target_type for template in build_starter_checklists("project")]
 
     assert target_types == ["tag", "ppe", "vehicle", "equipment"]
+
+
+async def test_first_pull_holds_the_newest_inspections_and_every_fail(crew, tag, monkeypatch):
+    monkeypatch.setattr("putlog.inspections.entities.MAX_RECENT_COUNT", 1)
+    fail, _, newest_pass = [
+        await crew.store(ENTITY, build_inspection(tag.id, result))
+        for result in ("fail", "pass", "pass")
+    ]
+
+    assert await crew.list_records(ENTITY, recent=True) == [fail, newest_pass]

@@ -92,3 +92,13 @@ async def test_write_to_another_project_returns_404(crew, other_site):
     response = await crew.put(ENTITY, build_assessment(crew, projectId=other_site.project_id))
 
     assert response.status_code == 404
+
+
+async def test_max_page_size_shortens_a_page(crew, monkeypatch):
+    monkeypatch.setattr(type(ENTITIES[ENTITY]), "max_page_size", 1)
+    first = await crew.store(ENTITY, build_assessment(crew))
+    await crew.store(ENTITY, build_assessment(crew))
+
+    page = (await crew.get(f"/{ENTITY}", limit=10)).json()
+
+    assert page == {"items": [first], "cursor": first["revision"], "hasMore": True}

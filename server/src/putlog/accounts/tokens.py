@@ -1,7 +1,9 @@
 import hashlib
 from datetime import UTC, datetime, timedelta
+from functools import cache
 
-from jose import JWTError, jwt
+from jose import JWTError, jwk, jwt
+from jose.backends.base import Key
 
 from putlog.errors import UnauthorizedError
 from putlog.settings import Settings
@@ -16,11 +18,17 @@ def create_access_token(settings: Settings, session_id: str) -> str:
     return jwt.encode(claims, settings.signing_secret.get_secret_value(), ALGORITHM)
 
 
+@cache
+def build_verification_key(signing_secret: str) -> Key:
+    """Cached, because `jwt.decode` would parse a string key on every request."""
+    return jwk.construct(signing_secret, ALGORITHM)
+
+
 def read_session_id(settings: Settings, access_token: str) -> str:
     try:
         claims = jwt.decode(
             access_token,
-            settings.signing_secret.get_secret_value(),
+            build_verification_key(settings.signing_secret.get_secret_value()),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require_exp": True, "require_aud": True, "require_sub": True},

@@ -19,6 +19,7 @@ class HazardAssessmentEntity(WritableEntity[HazardAssessment, HazardAssessmentWr
     read_permission = Permission.HAZARDS_READ
     write_permission = Permission.HAZARDS_WRITE
     filter_columns = ("status", "work_pack_id", "created_at")
+    max_page_size = 1000
 
     def build_recent_filter(self, now: datetime) -> ColumnElement[bool]:
         is_open = and_(

@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col
+from sqlalchemy import ColumnElement, func
+from sqlalchemy.orm import aliased
+from sqlmodel import col, or_, select
 
 from putlog.accounts.caller import Member
 from putlog.inspections.models import Asset, ChecklistTemplate, Inspection
@@ -20,6 +21,8 @@ from putlog.tags.rules import apply_inspection
 from putlog.tags.service import limit_event_time, list_scaffold_tags
 
 RECENT_WINDOW = timedelta(days=30)
+# An inspection takes about 3 kB of the phone's memory.
+MAX_RECENT_COUNT = 5000
 
 
 class ChecklistTemplateEntity(Entity[ChecklistTemplate]):
@@ -45,9 +48,26 @@ class InspectionEntity(WritableEntity[Inspection, InspectionWrite]):
     write_permission = Permission.INSPECTIONS_WRITE
     is_append_only = True
     filter_columns = ("target_id", "scaffold_id", "created_at")
+    max_page_size = 500
 
     def build_recent_filter(self, now: datetime) -> ColumnElement[bool]:
         return col(Inspection.created_at) > now - RECENT_WINDOW
+
+    def build_recent_count_filter(self, project_id: str) -> ColumnElement[bool]:
+        """Match the newest inspections, and every failure, because it explains a red tag."""
+        other = aliased(Inspection)
+        first_excluded_revision = (
+            select(other.revision)
+            .where(other.project_id == project_id)
+            .order_by(col(other.revision).desc())
+            .offset(MAX_RECENT_COUNT)
+            .limit(1)
+            .scalar_subquery()
+        )
+        return or_(
+            col(Inspection.revision) > func.coalesce(first_excluded_revision, 0),
+            col(Inspection.result) == "fail",
+        )
 
     def authorize_write(self, member: Member, payload: InspectionWrite) -> None:
         if not payload.is_failed:

@@ -35,7 +35,8 @@ class Asset(RecordTable, table=True):
 class Inspection(RecordTable, table=True):
     __tablename__ = "inspections"
     __table_args__ = (
-        create_revision_index("inspections"),
+        # With created_at, a first pull skips older rows without reading them.
+        Index("ix_inspections_revision", "project_id", "revision", "created_at"),
         Index("ix_inspections_target", "project_id", "target_id"),
         Index("ix_inspections_scaffold", "project_id", "scaffold_id"),
     )

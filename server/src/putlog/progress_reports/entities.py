@@ -23,6 +23,7 @@ class ProgressReportEntity(WritableEntity[ProgressReport, ProgressReportWrite]):
     read_permission = Permission.PROGRESS_REPORTS_READ
     write_permission = Permission.PROGRESS_REPORTS_WRITE
     filter_columns = ("status", "work_pack_id", "created_at")
+    max_page_size = 1000
 
     def build_recent_filter(self, now: datetime) -> ColumnElement[bool]:
         filed_at = col(ProgressReport.filed_at)

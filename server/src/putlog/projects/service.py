@@ -1,6 +1,7 @@
 import hashlib
+from functools import cache
 
-from sqlalchemy import ScalarSelect, Select, exists, func, select
+from sqlalchemy import BindParameter, ScalarSelect, Select, bindparam, exists, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -55,17 +56,23 @@ async def list_projects(session: AsyncSession, caller: Caller) -> list[ProjectRe
     return [ProjectRead.model_validate(row) for row in await connection.execute(statement)]
 
 
+@cache
+def build_revisions_statement(entity_names: tuple[str, ...]) -> Select[*tuple[int, ...]]:
+    """Cached, because every phone runs it on each announcement, and building it costs the most."""
+    project_id: BindParameter[str] = bindparam("project_id")
+    return select(
+        col(Project.revision).label(Project.get_entity_name()),
+        *(select_highest_revision(ENTITIES[name], project_id).label(name) for name in entity_names),
+    ).where(col(Project.id) == project_id)
+
+
 async def get_revisions(session: AsyncSession, caller: Caller, project_id: str) -> ProjectRevisions:
     member = caller.get_member(project_id)
-    statement: Select[*tuple[int, ...]] = select(
-        col(Project.revision).label(Project.get_entity_name()),
-        *(
-            select_highest_revision(entity, project_id).label(entity.name)
-            for entity in ENTITIES.values()
-            if member.has_permission(entity.read_permission)
-        ),
-    ).where(col(Project.id) == project_id)
+    entity_names = tuple(
+        name for name, entity in ENTITIES.items() if member.has_permission(entity.read_permission)
+    )
     connection = await session.connection()
-    revisions = (await connection.execute(statement)).mappings().one()
+    statement = build_revisions_statement(entity_names)
+    revisions = (await connection.execute(statement, {"project_id": project_id})).mappings().one()
     access_hash = hashlib.sha256(caller.user.model_dump_json().encode()).hexdigest()[:12]
     return ProjectRevisions(revisions=dict(revisions), access_hash=access_hash)

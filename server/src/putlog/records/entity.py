@@ -84,6 +84,8 @@ class Entity(Generic[TableT]):
     read_permission: ClassVar[Permission | None] = None
     # Columns that `filterField` may name, to load records outside the recent window.
     filter_columns: ClassVar[tuple[str, ...]] = ()
+    # Lowers a list's `limit` where records are large, so that a page stays near 1 MB.
+    max_page_size: ClassVar[int | None] = None
 
     @property
     def name(self) -> str:
@@ -95,6 +97,10 @@ class Entity(Generic[TableT]):
 
     def build_recent_filter(self, now: datetime) -> ColumnElement[bool]:
         """Limit the history that a phone's first pull includes."""
+        return true()
+
+    def build_recent_count_filter(self, project_id: str) -> ColumnElement[bool]:
+        """Limit a first pull further, where the recent window can be too large for a phone."""
         return true()
 
     def serialize_record(self, record: TableT) -> dict[str, Any]:

@@ -6,7 +6,7 @@ from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
 from pydantic.alias_generators import to_camel, to_snake
-from sqlalchemy import ColumnElement, ScalarSelect, Text, and_, cast, func, select
+from sqlalchemy import BindParameter, ColumnElement, ScalarSelect, Text, and_, cast, func, select
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel import select as select_model
@@ -58,7 +58,9 @@ def build_range_filter(
     return class_mapper(entity.table).columns[column_name].between(*bounds)
 
 
-def select_highest_revision(entity: AnyEntity, project_id: str) -> ScalarSelect[int]:
+def select_highest_revision(
+    entity: AnyEntity, project_id: str | BindParameter[str]
+) -> ScalarSelect[int]:
     return (
         select(func.coalesce(func.max(entity.table.revision), 0))
         .where(col(entity.table.project_id) == project_id)
@@ -92,9 +94,11 @@ async def list_records(
     The last page's cursor is the entity's highest revision, read in the same snapshot, so that
     rows which the member cannot see do not make the phone pull again.
     """
+    limit = min(limit, entity.max_page_size or limit)
     conditions = [build_readable_filter(entity, member), *(filters or [])]
     if is_recent_only:
         conditions.append(entity.build_recent_filter(datetime.now(UTC)))
+        conditions.append(entity.build_recent_count_filter(member.project_id))
     page = (
         select(*list_json_columns(entity))
         .where(col(entity.table.revision) > since, *conditions)

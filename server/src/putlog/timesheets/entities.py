@@ -21,6 +21,7 @@ class TimesheetEntity(WritableEntity[Timesheet, TimesheetWrite]):
     read_permission = Permission.TIMESHEETS_READ
     write_permission = Permission.TIMESHEETS_WRITE
     filter_columns = ("date",)
+    max_page_size = 50
 
     def build_recent_filter(self, now: datetime) -> ColumnElement[bool]:
         return col(Timesheet.date) >= (now - RECENT_WINDOW).date()

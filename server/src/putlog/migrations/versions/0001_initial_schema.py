@@ -236,7 +236,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "id"),
     )
     op.create_index(
-        "ix_inspections_revision", "inspections", ["project_id", "revision"], unique=False
+        "ix_inspections_revision",
+        "inspections",
+        ["project_id", "revision", "created_at"],
+        unique=False,
     )
     op.create_index(
         "ix_inspections_scaffold", "inspections", ["project_id", "scaffold_id"], unique=False

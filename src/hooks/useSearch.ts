@@ -14,13 +14,13 @@ export function useSearch<Item>(
   getSearchText: (item: Item) => string,
 ): Search<Item> {
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
+  // Built with the list, so that the first keystroke costs no more than the others.
   const searchTexts = useMemo(
-    () => (isSearching ? items.map((item) => normalizeForSearch(getSearchText(item))) : null),
-    [items, getSearchText, isSearching],
+    () => items.map((item) => normalizeForSearch(getSearchText(item))),
+    [items, getSearchText],
   );
   const results = useMemo(() => {
-    if (!searchTexts) return items;
+    if (query.trim() === '') return items;
     const isMatch = createMatcher(query);
     return items.filter((_, index) => isMatch(searchTexts[index] ?? ''));
   }, [items, searchTexts, query]);

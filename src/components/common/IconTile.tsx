@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES } from '@/constants/spacing';
@@ -15,7 +15,8 @@ interface Props {
   size?: number;
 }
 
-export function IconTile(props: Props): ReactElement {
+/** Memoised, because the icon's SVG is the most expensive part of a list row. */
+export const IconTile = memo(function IconTile(props: Props): ReactElement {
   const { icon: Icon, tone = 'neutral', isSolid = false, size = SIZES.iconTile } = props;
   const { solid, onSolid, tint, text } = TONES[tone];
   return (
@@ -25,7 +26,7 @@ export function IconTile(props: Props): ReactElement {
       <Icon color={isSolid ? onSolid : text} size={size / 2} />
     </View>
   );
-}
+});
 
 /** A tile with one or two characters, such as a day of the month. */
 export function TextTile({ text }: { text: string }): ReactElement {

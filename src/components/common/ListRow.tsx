@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
+/** One element for every render, so that React skips its SVG. */
+const CHEVRON = <ChevronRight color={COLORS.textSecondary} size={20} />;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -35,7 +38,7 @@ export function ListRow(props: Props): ReactElement {
           </AppText>
         ) : null}
       </Column>
-      {trailing ?? (onPress && <ChevronRight color={COLORS.textSecondary} size={20} />)}
+      {trailing ?? (onPress && CHEVRON)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -36,13 +36,18 @@ interface Props<Item> {
   footer?: ReactNode;
 }
 
+/** FlashList lays out every entry that it is given, so it gets more only as the user scrolls. */
+const ENTRY_LIMIT_STEP = 500;
+
 function flattenSections<Item extends { id: string }>(
   sections: ListSection<Item>[],
+  entryLimit: number,
 ): ListEntry<Item>[] {
   const entries: ListEntry<Item>[] = [];
   sections.forEach(({ title, detail, items }, index) => {
-    if (title && items.length > 0) entries.push({ key: `section-${index}`, title, detail });
-    for (const item of items) entries.push({ key: item.id, item });
+    const shownItems = items.slice(0, Math.max(0, entryLimit - entries.length));
+    if (title && shownItems.length > 0) entries.push({ key: `section-${index}`, title, detail });
+    for (const item of shownItems) entries.push({ key: item.id, item });
   });
   return entries;
 }
@@ -67,7 +72,12 @@ export function RecordList<Item extends { id: string }>(props: Props<Item>): Rea
   const isReady = props.loadState === 'ready';
   const { puller } = useRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const entries = useMemo(() => flattenSections(sections), [sections]);
+  const [entryLimit, setEntryLimit] = useState(ENTRY_LIMIT_STEP);
+  const entries = useMemo(() => flattenSections(sections, entryLimit), [sections, entryLimit]);
+
+  function extendEntryLimit(): void {
+    if (entries.length >= entryLimit) setEntryLimit(entryLimit + ENTRY_LIMIT_STEP);
+  }
 
   async function refreshRecords(): Promise<void> {
     setIsRefreshing(true);
@@ -94,6 +104,8 @@ export function RecordList<Item extends { id: string }>(props: Props<Item>): Rea
       ListEmptyComponent={<ListPlaceholder {...props} />}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={extendEntryLimit}
+      onEndReachedThreshold={3}
       refreshing={isRefreshing}
       onRefresh={refreshRecords}
     />

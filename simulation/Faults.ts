@@ -32,6 +32,8 @@ export class Faults {
   constructor(
     private readonly random: Random,
     private readonly counts: Record<string, number>,
+    /** Storage faults are this many times rarer than in a short run. */
+    private readonly storageFaultDivisor = 1,
   ) {}
 
   countEvent(name: string): void {
@@ -39,7 +41,8 @@ export class Faults {
   }
 
   drawStorageFault(): StorageFault {
-    return this.drawFault(STORAGE_FAULT_WEIGHTS);
+    const none = STORAGE_FAULT_WEIGHTS.none * this.storageFaultDivisor;
+    return this.drawFault({ ...STORAGE_FAULT_WEIGHTS, none });
   }
 
   /** Waits for the duplicated and late requests, which no phone is waiting for. */

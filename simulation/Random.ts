@@ -33,8 +33,11 @@ export class Random {
 
   pickWeighted<Name extends string>(weights: Record<Name, number>): Name {
     const entries = Object.entries<number>(weights);
-    return this.pickItem(
-      entries.flatMap(([name, weight]) => Array<Name>(weight).fill(name as Name)),
-    );
+    let remainder = this.drawFraction() * entries.reduce((sum, [, weight]) => sum + weight, 0);
+    for (const [name, weight] of entries) {
+      remainder -= weight;
+      if (remainder < 0) return name as Name;
+    }
+    throw new Error('pickWeighted needs a positive weight');
   }
 }

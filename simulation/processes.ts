@@ -4,7 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-const POLL_INTERVAL_MS = 50;
+const POLL_INTERVAL_MS = 200;
 
 export const runCommand = promisify(execFile);
 

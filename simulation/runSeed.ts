@@ -42,10 +42,11 @@ const EVENT_WEIGHTS = {
   killApp: 2,
 };
 /** A user waits while a connected phone has this backlog, so that sending keeps pace with faults. */
-const MAX_BACKLOG = 200;
+const MAX_BACKLOG = 100;
+const BACKLOG_PAUSE_MS = 1000;
 const MAX_PAUSE_MS = 40;
-/** A longer run submits more forms between events, or logins would take most of its time. */
-const WRITES_PER_BURST_STEP = 2000;
+/** A longer run submits more forms between events, or logins and restarts would take most of its time. */
+const WRITES_PER_BURST_STEP = 1000;
 const PROGRESS_INTERVAL_MS = 30_000;
 const TIMEOUT_PER_WRITE_MS = 1000;
 
@@ -128,12 +129,13 @@ export async function runSeed(backend: Backend, options: SeedOptions): Promise<R
   const { seed, phoneCount, writeCount, outages = [] } = options;
   const rootRandom = new Random(String(seed));
   const timeoutMs = 60_000 + writeCount * TIMEOUT_PER_WRITE_MS;
+  const burstSize = Math.ceil(writeCount / WRITES_PER_BURST_STEP);
   const counts: Record<string, number> = {};
   const ledger: Submission[] = [];
   const violations = new Set<string>();
   const countConfirmed = (): number => ledger.filter(({ isConfirmed }) => isConfirmed).length;
   const phones = Array.from({ length: phoneCount }, (_, index) => {
-    const faults = new Faults(rootRandom.createChild(`faults-${index}`), counts);
+    const faults = new Faults(rootRandom.createChild(`faults-${index}`), counts, burstSize);
     const userId = USER_IDS[index % USER_IDS.length] ?? '';
     return new SimulatedPhone(`phone-${index}`, backend.url, faults, userId);
   });
@@ -152,8 +154,8 @@ export async function runSeed(backend: Backend, options: SeedOptions): Promise<R
       }
       checkOwnRedsShown(phone, ledger).forEach((violation) => violations.add(violation));
       const ownItems = phone.listSendableItems().filter((item) => item.userId === phone.userId);
-      if (phone.isConnected && ownItems.length > MAX_BACKLOG) continue;
-      await runEvent(phone, random, ledger, Math.ceil(writeCount / WRITES_PER_BURST_STEP));
+      if (phone.isConnected && ownItems.length > MAX_BACKLOG) await sleep(BACKLOG_PAUSE_MS);
+      else await runEvent(phone, random, ledger, burstSize);
     }
     // The last backlog is sent under faults too.
     phone.setConnected(true);

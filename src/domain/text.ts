@@ -14,6 +14,8 @@ export function normalizeForSearch(text: string): string {
 /** Returns a test for normalised text that holds every word of `query`. */
 export function createMatcher(query: string): (normalizedText: string) => boolean {
   const terms = normalizeForSearch(query).split(' ').filter(Boolean);
+  const [firstTerm = ''] = terms;
+  if (terms.length <= 1) return (normalizedText) => normalizedText.includes(firstTerm);
   return (normalizedText) => terms.every((term) => normalizedText.includes(term));
 }
 

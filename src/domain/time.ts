@@ -7,8 +7,15 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Every list row asks for today's date, so the last answer is kept. A date changes on the minute.
+let lastLocalDate = { minute: NaN, timeZone: '', date: '' };
+
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return moment.tz(instant, timeZone).format('YYYY-MM-DD');
+  const minute = Math.floor(new Date(instant).getTime() / MINUTE_MS);
+  if (minute !== lastLocalDate.minute || timeZone !== lastLocalDate.timeZone) {
+    lastLocalDate = { minute, timeZone, date: moment.tz(instant, timeZone).format('YYYY-MM-DD') };
+  }
+  return lastLocalDate.date;
 }
 
 /** Returns the ISO timestamp of `time` (`HH:mm`) on `date`. */

@@ -137,9 +137,15 @@ const fillWorkPackEdit: FillForm = async (context) => {
   const workPack = pickSharedRecord(context, 'work-packs');
   const field = context.random.pickItem(['scope', 'buildType'] as const);
   const value = randomUUID();
+  // While a record is in Conflict, its author's values show in the Outbox and not on the record.
+  const unsentValues = context.runtime.outbox
+    .getState()
+    .items.filter((item) => item.recordId === workPack.id && item.userId === context.userId)
+    .filter((item) => !item.receipt && item.changedFields.includes(field))
+    .map((item) => item.payload[field]);
   return {
     write: createUpdate('work-packs', workPack, { [field]: value }),
-    edit: { field, value, seenValues: new Set([workPack[field]]) },
+    edit: { field, value, seenValues: new Set([workPack[field], ...unsentValues]) },
   };
 };
 

@@ -7,7 +7,7 @@ import type { RecordFilter } from '@/services/sync/puller';
 import type { EntityName, RecordMap, RecordOf } from '@/types/api';
 
 import { useRuntime } from './useRuntime';
-import { useIsConnected } from './useSession';
+import { useIsConnected, useUser } from './useSession';
 
 export function useRecordMap<Name extends EntityName>(entity: Name): RecordMap<Name> {
   const { records } = useRuntime();
@@ -29,9 +29,13 @@ export function useRecord<Name extends EntityName>(
 
 export function usePersonNames(): (userId: string | null | undefined) => string {
   const people = useRecordMap('people');
+  const user = useUser();
   return useCallback(
-    (userId) => (userId ? (people.get(userId)?.name ?? 'Unknown person') : 'Site office'),
-    [people],
+    (userId) => {
+      if (!userId) return 'Site office';
+      return people.get(userId)?.name ?? (userId === user.id ? user.name : 'Unknown person');
+    },
+    [people, user],
   );
 }
 

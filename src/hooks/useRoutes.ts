@@ -29,10 +29,7 @@ export function useRouter(): Router {
       openRoute: (...[name, params]) => navigation.dispatch(StackActions.push(name, params)),
       replaceRoute: (...[name, params]) => navigation.dispatch(StackActions.replace(name, params)),
       goBack: () => navigation.goBack(),
-      canOpenRoute(name) {
-        const route = routes[name];
-        return route !== undefined && hasPermission(route.permission);
-      },
+      canOpenRoute: (name) => hasPermission(routes[name].permission),
     }),
     [navigation, routes, hasPermission],
   );

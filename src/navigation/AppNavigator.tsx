@@ -23,7 +23,7 @@ import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
-const ROUTE_NAMES = [...new Set([...Object.keys(ROUTE_TABLE), ...TABS.map((t) => t.rootRoute)])];
+const ROUTE_NAMES = Object.keys(ROUTE_TABLE);
 
 function TabStack({ rootRoute }: { rootRoute: string }): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';

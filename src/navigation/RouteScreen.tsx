@@ -16,9 +16,9 @@ export function RouteScreen(): ReactElement {
   const { name, params = NO_PARAMS } = useRoute();
   const { canOpenRoute } = useRouter();
   const route = useRouteTable()[name as RouteName];
-  if (!route || !canOpenRoute(name as RouteName)) {
+  if (!canOpenRoute(name as RouteName)) {
     return (
-      <Screen title={route?.title ?? 'Putlog'}>
+      <Screen title={route.title}>
         <EmptyState
           icon={Lock}
           title="Not available for your account"

@@ -30,5 +30,5 @@ export interface RouteDefinition<Params> {
 }
 
 export type RoutesFor<Params> = {
-  [Name in keyof Params]?: RouteDefinition<NonNullable<Params[Name]>>;
+  [Name in keyof Params]: RouteDefinition<NonNullable<Params[Name]>>;
 };

@@ -36,7 +36,7 @@ describe('own sign-in', () => {
     await pressButton('Sign in now');
 
     expect(screen.getByText('Choose Fit or Not fit')).toBeOnTheScreen();
-    expect(phone.items).toEqual([]);
+    expect(phone.writeRequests).toEqual([]);
   });
 
   test('"Not fit" is recorded', async () => {

@@ -28,7 +28,7 @@ export function createServer(): FakeServer {
 export class TestPhone {
   readonly device = createFakeDevice(new FakeClock(START_TIME_MS));
   readonly network: FaultyApiClient;
-  runtime!: Runtime;
+  private startedRuntime: Runtime | undefined;
   private stopRuntime = () => {};
 
   constructor(readonly server: FakeServer = createServer()) {
@@ -43,6 +43,12 @@ export class TestPhone {
     return phone;
   }
 
+  /** A rendered app builds a runtime of its own, so a screen test cannot use this one. */
+  get runtime(): Runtime {
+    if (!this.startedRuntime) throw new Error('the runtime is stopped; call restartApp');
+    return this.startedRuntime;
+  }
+
   get items() {
     return this.runtime.outbox.getState().items;
   }
@@ -54,12 +60,13 @@ export class TestPhone {
 
   stopApp(): void {
     this.stopRuntime();
+    this.startedRuntime = undefined;
   }
 
   /** Builds a new runtime over the same storage. */
   async restartApp(): Promise<void> {
     this.stopApp();
-    this.runtime = createRuntime(this.device, this.network);
+    this.startedRuntime = createRuntime(this.device, this.network);
     this.stopRuntime = await startRuntime(this.runtime);
     await flushPromises();
   }

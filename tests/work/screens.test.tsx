@@ -165,8 +165,9 @@ describe('progress reports', () => {
   test('an untouched form shows a change that arrives while it is open', async () => {
     const phone = await renderApp({ records, link: 'progressReport/report-1' });
 
-    phone.server.database.saveRecord('progress-reports', { ...report, workDone: 'Theirs' });
-    await settleApp(() => phone.runtime.puller.pull());
+    await settleApp(() =>
+      phone.server.database.saveRecord('progress-reports', { ...report, workDone: 'Theirs' }),
+    );
 
     expect(screen.getByLabelText('What was done')).toHaveDisplayValue('Theirs');
   });
@@ -204,7 +205,6 @@ describe('progress reports', () => {
     await typeText('What held you up', 'Wind');
     await settleApp(() => phone.advanceClock(AUTOSAVE_DELAY_MS));
     await settleApp(() => database.saveRecord('progress-reports', { ...report, status: 'filed' }));
-    await settleApp(() => phone.runtime.puller.pull());
 
     await pressButton('Save progress');
 

@@ -25,7 +25,7 @@ export function DraftSection(): ReactElement | null {
         {drafts.map((draft) => (
           <ListRow
             key={draft.id}
-            title={routes[draft.routeName as RouteName]?.title ?? 'Form'}
+            title={routes[draft.routeName as RouteName].title}
             subtitle={formatDateTime(draft.updatedAt)}
             leading={<IconTile icon={FilePen} tone="yellow" />}
             trailing={<Badge label="Draft, not sent" tone="yellow" />}

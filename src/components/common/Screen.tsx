@@ -1,10 +1,11 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useRouter } from '@/hooks/useRoutes';
 
 import { AppText } from './AppText';
@@ -39,6 +40,7 @@ export function Screen(props: ScreenProps): ReactElement {
     children,
   } = props;
   const { goBack } = useRouter();
+  useAndroidBackButton(useIsFocused() ? onBack : undefined);
   const routeKey = useRoute().key;
   const hasBackButton = useNavigationState((state) => state.routes[0]?.key !== routeKey);
   return (

@@ -1,15 +1,9 @@
 /** One provider for all sheets and dialogs. They are views, so they can stack on both platforms. */
-import {
-  createContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useRequiredContext } from '@/hooks/useRuntime';
 
 import { BottomSheet } from './BottomSheet';
@@ -79,15 +73,7 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
   const [layers, setLayers] = useState<Layer[]>([]);
   const modals = useMemo(() => createModals(setLayers), []);
   const topLayer = layers.at(-1);
-
-  useEffect(() => {
-    if (!topLayer || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      topLayer.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [topLayer]);
+  useAndroidBackButton(topLayer?.dismiss);
 
   return (
     <ModalsContext value={modals}>

@@ -48,7 +48,7 @@ export function HomeScreen(): ReactElement {
         <DraftSection />
         <View style={styles.tiles}>
           {TILE_ROUTES.filter(canOpenRoute).map((name) => {
-            const Tile = routes[name]?.Tile;
+            const { Tile } = routes[name];
             return Tile && <Tile key={name} />;
           })}
         </View>

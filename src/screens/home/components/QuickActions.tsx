@@ -33,7 +33,7 @@ export function QuickActions(): ReactElement {
   return (
     <View style={styles.row}>
       {actions.slice(0, MAX_ACTION_COUNT).map(({ label, routeName }) => {
-        const { icon: Icon, tone } = AREAS[routes[routeName]?.area ?? 'app'];
+        const { icon: Icon, tone } = AREAS[routes[routeName].area];
         return (
           <Touchable
             key={routeName}

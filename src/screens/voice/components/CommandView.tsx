@@ -42,7 +42,7 @@ export function CommandView({ speech, context, onClose }: Props): ReactElement {
               <ListRow
                 key={form}
                 leading={<RouteIcon name={form} />}
-                title={routes[form]?.title ?? ''}
+                title={routes[form].title}
                 onPress={() => command.chooseForm(form)}
               />
             ))}
@@ -53,7 +53,7 @@ export function CommandView({ speech, context, onClose }: Props): ReactElement {
   }
 
   const [routeName] = destination.route;
-  const routeTitle = routes[routeName]?.title ?? '';
+  const routeTitle = routes[routeName].title;
   if (!canOpenRoute(routeName)) {
     return (
       <SheetLayout onType={speech.startTyping} action={retryAction}>

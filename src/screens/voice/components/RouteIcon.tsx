@@ -6,6 +6,6 @@ import { useRouteTable } from '@/hooks/useRoutes';
 import type { RouteName } from '@/navigation/types';
 
 export function RouteIcon({ name, size }: { name: RouteName; size?: number }): ReactElement {
-  const { icon, tone } = AREAS[useRouteTable()[name]?.area ?? 'app'];
+  const { icon, tone } = AREAS[useRouteTable()[name].area];
   return <IconTile icon={icon} tone={tone} size={size} />;
 }

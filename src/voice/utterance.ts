@@ -1,10 +1,11 @@
 /** A transcript after normalisation and value finding, as the later stages read it. */
 import { createTerm, type Term } from './intents/phrases';
 import { normalizeTranscript } from './normalize/normalize';
-import type { Span, Token } from './normalize/tokenize';
+import { getSingular, getText, type Span, type Token } from './normalize/tokenize';
 import type { ProjectIndex } from './projectIndex';
 import { findValues } from './values/findValues';
-import { scanTokens, type Mentions } from './values/mentions';
+import { scanTokens, type Mentions, type RecordMention } from './values/mentions';
+import { isCommandWord } from './vocabulary/commandWords';
 import { CONDITION_WORDS } from './vocabulary/components';
 import { createWordSet } from './vocabulary/lists';
 
@@ -22,14 +23,33 @@ export interface Utterance extends Mentions {
   terms: Term[];
 }
 
+/** The "in" of "the clock in the cabin" is a preposition, and not the particle of "clock in". */
+function createWordTerm(tokens: Token[], token: Token, index: number): Term {
+  const term = createTerm(token, index);
+  const isPreposition =
+    /^(in|on)$/.test(token.text) &&
+    ARTICLES.has(getText(tokens, index + 1)) &&
+    !isCommandWord(getText(tokens, index + 2));
+  return isPreposition ? { ...term, forms: [...term.forms, '@preposition'] } : term;
+}
+
+/** "The turbine hall" can stand for a scaffold in a phrase, but "a hall" cannot. */
+function isScaffoldReference(tokens: Token[], { kind, start, end }: RecordMention): boolean {
+  const words = tokens.slice(start, end).map(({ text }) => text);
+  const isDefinite = words.length > 1 || getText(tokens, start - 1) === 'the';
+  return kind === 'scaffold' && isDefinite && !words.every(isCommandWord);
+}
+
 function createTerms(tokens: Token[], mentions: Mentions): Term[] {
   const createValueTerm = (kind: string, { start, end }: Span): Term => {
-    const words = tokens.slice(start, end).map(({ text }) => text);
+    const words = tokens.slice(start, end).map(({ text }) => getSingular(text));
     return { forms: [`@${kind}`, ...words.filter((word) => EMBEDDED_WORDS.has(word))], start, end };
   };
   const valueTerms = [
     ...mentions.records
-      .filter(({ kind, isPartial }) => OPAQUE_KINDS.has(kind) && !isPartial)
+      .filter((mention) =>
+        mention.isPartial ? isScaffoldReference(tokens, mention) : OPAQUE_KINDS.has(mention.kind),
+      )
       .map((mention) => createValueTerm(mention.kind, mention)),
     ...mentions.dates.map((mention) => createValueTerm('date', mention)),
     ...mentions.times.map((mention) => createValueTerm('time', mention)),
@@ -41,7 +61,7 @@ function createTerms(tokens: Token[], mentions: Mentions): Term[] {
     const token = tokens[index];
     return (
       termsByStart.get(index) ??
-      (token && !ARTICLES.has(token.text) ? createTerm(token, index) : undefined)
+      (token && !ARTICLES.has(token.text) ? createWordTerm(tokens, token, index) : undefined)
     );
   });
 }

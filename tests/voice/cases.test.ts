@@ -27,6 +27,7 @@ function getComparableFields(fields: object): object {
 describe.each([
   ['cases.jsonl', 'context.json'],
   ['secondCases.jsonl', 'secondContext.json'],
+  ['thirdCases.jsonl', 'thirdContext.json'],
 ])('%s', (casesFileName, contextFileName) => {
   const index = createProjectIndex(JSON.parse(readFixture(contextFileName)));
   const cases: Case[] = readFixture(casesFileName)

@@ -55,7 +55,11 @@ function listUnusedRuns(utterance: Utterance, usedSpans: Span[], from: number): 
 /** A message keeps all of its words, and loses only what links it to the command. */
 function findMessageSpan({ tokens }: Utterance, usedSpans: Span[]): Span {
   let start = Math.max(0, ...usedSpans.map(({ end }) => end));
-  while (/^(thread|chat|scaffold|that|to|on|for|this)$/.test(getText(tokens, start))) start += 1;
+  const isLink = (index: number): boolean =>
+    /^(thread|chat|scaffold|that|to|this|(on|for) (this|that)) /.test(
+      `${getText(tokens, index)} ${getText(tokens, index + 1)} `,
+    );
+  while (isLink(start)) start += 1;
   return { start, end: tokens.length };
 }
 
@@ -88,14 +92,19 @@ export function findTextSpan(
     return runs.find((run) => countContentWords(run) > 0) ?? runs[0];
   }
   // A stray remark must not become a hazard, or replace the scope of an existing work pack.
-  const isNewWorkPack = tokens.some(({ text }) => /^(new|create)$/.test(text));
+  const isNewWorkPack = /\b(new|create|(a|another) workpack)\b/.test(
+    tokens.map(({ text }) => text).join(' '),
+  );
   if (intent === 'hazardAssessment' || (intent === 'workPack' && !isNewWorkPack)) return undefined;
-  // Words before the command are usually small talk, except for a tag's reason.
+  // Words before the command are usually small talk, except for a reason, a topic or a need.
+  const statesNeed = ({ start, end }: Span): boolean =>
+    intent === 'requisition' &&
+    tokens.slice(start, end).some(({ text }) => /^(needs?|wants?|access|reach)$/.test(text));
   const eligible = runs.filter((run) =>
     run.start >= commandEnd
       ? countContentWords(run) > 0 || run.end - run.start > 1 || intent === 'toolboxTalk'
       : (countContentWords(run) > 0 || run.end - run.start > 3) &&
-        (intent === 'tagStatusChange' || intent === 'toolboxTalk'),
+        (intent === 'tagStatusChange' || intent === 'toolboxTalk' || statesNeed(run)),
   );
   const getWeight = (run: Span): number =>
     run.end - run.start + (run.start >= commandEnd ? tokens.length : 0);

@@ -16,7 +16,7 @@ import {
 /** The most tokens between a tag and a scaffold name that describes it. */
 const MAX_SCAFFOLD_DISTANCE = 2;
 const SPEAKER_PATTERN =
-  /\b(me|myself) (and|plus|@)|(and|plus|@|including) (me|myself)\b|@ and i\b(?! (need|want|have|am|will|think))/;
+  /\b(me|myself) (and|plus|@person)|(and|plus|@person|including) (me|myself)\b|@person and i\b(?! (need|want|have|am|will|think))/;
 
 function resolveId(reading: Reading, mention: RecordMention | undefined): string | undefined {
   if (!mention) return undefined;
@@ -130,9 +130,7 @@ export const readPeople: FieldReader<string[]> = (reading) => {
   });
   reading.usedSpans.push(...people);
   const ids = listed.flatMap((person) => resolveId(reading, person) ?? []);
-  const outline = utterance.terms
-    .map(({ forms: [text] }) => (text === '@person' ? '@' : text))
-    .join(' ');
+  const outline = utterance.terms.map(({ forms: [text] }) => text).join(' ');
   if (listed.length > 0 && SPEAKER_PATTERN.test(outline.replace(/\b(show|let|give|get) me\b/g, '')))
     ids.unshift(index.currentUserId);
   return ids.length > 0 ? [...new Set(ids)] : undefined;

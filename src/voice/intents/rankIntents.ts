@@ -33,7 +33,7 @@ const EXCLUSION_REACH = new Map([
   ['remark', 2],
 ]);
 /** A negation does not reach past these: "can't start till I do my FLHA". */
-const CLAUSE_WORDS = createWordSet('so but till unless before because without');
+const CLAUSE_WORDS = createWordSet('so but till unless before because without more anymore');
 const MARKER_INDEX = createPhraseIndex(TEXT_MARKERS);
 
 export interface IntentMatch extends Span {
@@ -115,8 +115,10 @@ function isNegated(utterance: Utterance, match: IntentMatch, evidence: Evidence)
     if (negation.end > commandStart || commandStart - negation.end > MAX_NEGATION_DISTANCE)
       return false;
     const between = utterance.tokens.slice(negation.end, commandStart + 1);
-    return !between.some(
-      (token, index) => CLAUSE_WORDS.has(token.text) || isClauseBreak(between, index),
+    const beforeKeyPhrase = utterance.tokens.slice(negation.end, keyPhrase.start);
+    return (
+      !between.some((_, index) => isClauseBreak(between, index)) &&
+      ![...between, ...beforeKeyPhrase].some(({ text }) => CLAUSE_WORDS.has(text))
     );
   });
 }

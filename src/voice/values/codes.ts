@@ -21,6 +21,7 @@ const CODE_WORDS = {
 };
 /** A smaller number with no "tag" before it is more likely a count. */
 const MIN_BARE_TAG_NUMBER = 100;
+const MIN_BARE_WORK_PACK_NUMBER = 10;
 const MAX_DIGIT_COUNT = 12;
 const NUMBER_LABELS = createWordSet('number no num id code dash workpack');
 const REPEAT_COUNTS = new Map([
@@ -125,6 +126,23 @@ export function findCodes(
       start: kind === 'tag' && hasIntroduction ? start + 1 : start,
       end: (reading ?? longest).end,
     };
+  });
+}
+
+/** Finds the work pack of "the FLHA on 112" or "put 112 on hold". Call it after `findBareTags`. */
+export function findBareWorkPacks(tokens: Token[], index: CodeIndex): RecordMention[] {
+  return scanTokens(tokens, (start) => {
+    const [reading] = readDigitRuns(tokens, start);
+    if (!reading || reading.value < MIN_BARE_WORK_PACK_NUMBER) return undefined;
+    const { value, end } = reading;
+    const ids = index.codesByNumber.get(value);
+    const isIntroduced =
+      /^(on|for|under|against)$/.test(getText(tokens, start - 1)) ||
+      (getText(tokens, end + 1) === 'hold' && !continuesCode(tokens, start));
+    const isCount = followsQuantity(tokens, end) || /^(people|men|of)$/.test(getText(tokens, end));
+    return ids && isIntroduced && !isCount
+      ? { kind: 'workPack', ids, start, end, isPartial: true }
+      : undefined;
   });
 }
 

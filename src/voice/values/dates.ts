@@ -155,6 +155,10 @@ const PATTERNS: [string, Resolver][] = [
       return { past: date, future: date };
     },
   ],
+  [
+    'end of (?:the )?(?:(this|next|last) )?week',
+    ([modifier], today) => createWeekday(today, getOffset(modifier), 'sunday'),
+  ],
   ['week before last', (_, today) => createWeek(today, -2)],
   [
     '(this|current|next|last|previous) weeks?',

@@ -1,7 +1,7 @@
 /** Stage 2: every value in the transcript. The most certain finders claim their tokens first. */
 import type { Span, Token } from '../normalize/tokenize';
 import type { ProjectIndex } from '../projectIndex';
-import { findBareTags, findCodes } from './codes';
+import { findBareTags, findBareWorkPacks, findCodes } from './codes';
 import { findDates } from './dates';
 import { findMaterials } from './materials';
 import {
@@ -58,6 +58,7 @@ export function findValues(allTokens: Token[], index: ProjectIndex): Mentions {
   const lengths = claim(findLengths(tokens));
   records.push(...claim(findBareTags(tokens, index.tags)));
   records.push(
+    ...findBareWorkPacks(tokens, index.workPacks),
     ...findKind('scaffold'),
     ...findKind('asset'),
     ...DESCRIPTIVE_KINDS.flatMap(findKind),

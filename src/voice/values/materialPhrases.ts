@@ -49,6 +49,7 @@ function hasTrailingCounts(tokens: Token[], elements: MaterialPhrase[]): boolean
     elements.slice(0, firstName).every((element) => element.size) &&
     !/^(a|an|to|for)$/.test(getText(tokens, (elements[0]?.start ?? 0) - 1)) &&
     last?.count !== undefined &&
+    !/^(off|near|under|behind)$/.test(getText(tokens, last.start - 1)) &&
     beforeLast !== undefined &&
     areAdjacent(tokens, beforeLast, last)
   );

@@ -52,6 +52,13 @@ function resolveBareSize(matches: ItemMatch[], qty: number, amount: number): Mat
   );
 }
 
+/** Reads a count and a metric size spoken with no point or unit: "28 two five seven ledgers". */
+function resolveDigitSize(matches: ItemMatch[], tokens: Token[]): MaterialLine[] {
+  const [qty, metres, ...decimals] = tokens.flatMap(({ value }) => value ?? []);
+  if (qty === undefined || decimals.length === 0) return [];
+  return resolveBareSize(matches, qty, Number(`${metres}.${decimals.join('')}`));
+}
+
 function resolvePhrase(tokens: Token[], phrase: MaterialPhrase): MaterialMention[] {
   const { count, earlierCount, size, name, end } = phrase;
   if (!name) return [];
@@ -60,6 +67,10 @@ function resolvePhrase(tokens: Token[], phrase: MaterialPhrase): MaterialMention
   if (count === undefined) {
     return size ? [{ ...span, ...resolveRunTogether(matches, size, tokens[size.start]) }] : [];
   }
+  const digitSizeLines = size
+    ? []
+    : resolveDigitSize(matches, tokens.slice(span.start, name.start));
+  if (digitSizeLines.length > 0) return [{ ...span, ...resolveLines(digitSizeLines) }];
   const bareSizeLines = !size && earlierCount ? resolveBareSize(matches, earlierCount, count) : [];
   if (bareSizeLines.length > 0) return [{ ...span, ...resolveLines(bareSizeLines) }];
   // Earlier numbers belong to something else, such as a time.

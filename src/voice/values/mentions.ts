@@ -11,7 +11,7 @@ export interface RecordMention extends Span {
   kind: RecordKind;
   /** Empty for a record that is not on the project. */
   ids: string[];
-  /** Only some words of the name were heard, and no number. */
+  /** Only some words of the name were heard and no number, or only the number of a work pack. */
   isPartial?: boolean;
 }
 

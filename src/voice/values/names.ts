@@ -28,7 +28,7 @@ const MAX_PART_WORD_COUNT = 3;
 const MAX_SPOKEN_TOKEN_COUNT = 10;
 const MAX_SOUND_ALIKE_SHARE = 0.34;
 /** May come between the parts of a name: "harness inspection number 22". */
-const LINKING_WORDS = createWordSet('inspection check scaffold on for in it is');
+const LINKING_WORDS = createWordSet('inspection inspections check checks scaffold on for in it is');
 
 /** Keys are words run together, so "ring lock" finds "Ringlock" and "one oh one" finds "101". */
 export interface NameIndex {
@@ -84,6 +84,18 @@ function listReadings(token: Token, index: NameIndex): string[] {
   return [word, ...findSimilarWords(index.similarWords, word, MAX_SOUND_ALIKE_SHARE).slice(0, 1)];
 }
 
+/** Returns the name word that a recogniser split and respelled: "quick stage" for "Kwikstage". */
+function findSplitWord(tokens: Token[], start: number, index: NameIndex): string | undefined {
+  const words = [getText(tokens, start), getText(tokens, start + 1)];
+  const isCandidate =
+    words.every((word) => /^[a-z]{3,}$/.test(word) && !FUNCTION_WORDS.has(word)) &&
+    !words.every(isCommandWord) &&
+    !words.some((word) => index.idsByPart.has(getKeyWord(word)));
+  return isCandidate
+    ? findSimilarWords(index.similarWords, words.join(''), MAX_SOUND_ALIKE_SHARE)[0]
+    : undefined;
+}
+
 /** Returns the longest run of tokens from `start` that is a name or a part of one. */
 function readPart(
   tokens: Token[],
@@ -105,6 +117,8 @@ function readPart(
     }
     const words = readings[position] ?? [];
     keys = keys.flatMap((key) => words.map((word) => key + word)).slice(0, 8);
+    const splitWord = position === start + 1 && !longest && findSplitWord(tokens, start, index);
+    if (splitWord) keys.push(splitWord);
     for (const key of keys) {
       const ids = index.idsByName.get(key) ?? index.idsByPart.get(key);
       if (!ids) continue;

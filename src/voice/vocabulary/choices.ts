@@ -1,5 +1,8 @@
 /** The phrases that choose each value of a field, in the notation of `concepts.ts`. */
 
+/** What can come between a verb and its particle: "took the tower down". */
+export const STRUCTURE = 'it|that|@scaffold|scaffold|tower|birdcage|cantilever|independent|hanger';
+
 export const COLOURS = { red: 'red, out of service', yellow: 'yellow, amber', green: 'green' };
 
 export const MUSTER_TYPES = {
@@ -13,11 +16,10 @@ export const MUSTER_TYPES = {
 };
 
 export const ACTIVITIES = {
-  build:
-    'build, built, erect, erection, put|throw|threw|thrown|went it|that? up, construct, assemble',
+  build: `build, built, erect, erection, put|throw|threw|thrown|went ${STRUCTURE}? up, construct, assemble`,
   modify:
-    'modify, modified, modification, mod, adapt, adaption, adaptation, alter, alteration, add * lift, extend, extension',
-  dismantle: `dismantle, strike, struck, strip, tear|tore|torn|take|took|taken|pull|come|knock it|that|@scaffold? down, teardown
+    'modify, modified, modification, mod, adapt, adaption, adaptation, alter, alteration, add * lift, extra|another|additional lift|bay, extend, extension',
+  dismantle: `dismantle, strike, struck, strip, tear|tore|torn|take|took|taken|pull|come|knock ${STRUCTURE}? down, teardown
     demo, demolish, demolition, wreck, removal of * scaffold, remove scaffold|@scaffold`,
 };
 
@@ -28,8 +30,8 @@ export const WORK_TYPES = {
 };
 
 export const WORK_PACK_STATUSES = {
-  active: `active, activate, reactivate, resume, reopen, restart, unhold, off hold, release, in progress, back on $
-    @workPack going|moving|running|started again, unpause`,
+  active: `active, activate, reactivate, resume, reopen, restart, unhold, off hold, lift|remove|clear|cancel|end hold, take hold off, release, in progress, back on $
+    @workPack going|moving|running|started again, unpause, start|pick @workPack back? up|again, start @workPack $`,
   on_hold: `on? hold, pause, suspend, freeze, park
     stop work, shelve`,
   complete: 'complete, finish, done, close, wrapped',
@@ -42,7 +44,7 @@ export const TAG_STATUSES = {
 
 export const MOVEMENT_TYPES = {
   receive: `receive, receipt, delivery, delivered, arrived, came|come|got in, book|check|take|took in, unload, offload, goods in, dropped off
-    book|check @material ** in, turned|showed up, from supplier, got ** @material in $
+    book|check @material ** in, @material ** book|check them|it in, turned|showed up, from supplier, got ** @material in $
     got * delivery|load|shipment, shipment, new stock, ^ we? got @material, add @material ** to stock|inventory|yard, landed
     supplier|vendor brought|sent|dropped`,
   issue: `issue, send|sent|book|sign|check|give|gave|hand|ship|load|going|went out, dispatch, send|sent|deliver|give|ship|allocate|take|transfer|move @material ** to @scaffold

@@ -143,4 +143,18 @@ export const NICKNAMES = splitGroups(`
   wesley, wes
   william, bill, billy, will, willy, willie, liam
   zachary, zach, zack, zac
+  declan, dec, deccy
+  warren, woz
+  duncan, dunc
+  malcolm, mal
+  abdullah, abdul
+  santiago, santi
+  harpreet, harp
+  gurpreet, gurp
+  krzysztof, kris
+  callum, cal
+  fergus, fergie
+  alistair, ali
+  curtis, curt
+  derek, del
 `);

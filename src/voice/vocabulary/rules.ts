@@ -15,8 +15,8 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   selfSignIn: [
     [9, 'clockIn|crewIn @speaker'],
     [5, 'arrival'],
-    [7, 'clockIn'],
-    [9, 'clockIn clockSelf'],
+    [7, 'clockIn !clockLocation'],
+    [9, 'clockIn clockSelf !clockLocation'],
   ],
   selfSignOut: [
     [9, 'clockOut|crewOut @speaker'],
@@ -26,11 +26,13 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   crewSignIn: [
     [8, 'crewIn'],
+    [5, 'othersIn'],
     [8, 'clockIn @person !clockSelf'],
     [1, 'crew|@person'],
   ],
   crewSignOut: [
     [8, 'crewOut'],
+    [5, 'othersOut'],
     [8, 'clockOut @person !clockSelf'],
     [1, 'crew|@person'],
   ],
@@ -49,12 +51,15 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   musterRollCall: [
     [11, 'rollCall'],
+    [9, 'who @musterPoint|musterPoint'],
+    [10.5, 'roll muster|@musterPoint !callMuster'],
     [11, 'crewIn muster|@musterPoint'],
     [2, 'muster'],
   ],
   musterEnd: [
     [12, 'endMuster'],
     [6, 'allClear'],
+    [5.5, 'muster stop'],
     [2, 'muster'],
   ],
   hazardAssessment: [
@@ -67,7 +72,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   hazardRevision: [
     [12, 'hazardForm revise'],
-    [7, 'addHazard'],
+    [7.5, 'addHazard'],
     [3, 'hazardForm'],
   ],
   hazardSignOff: [
@@ -88,7 +93,8 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [11, 'acknowledge @document !hazardForm'],
     [10, 'acknowledge document !hazardForm'],
     [6, 'acknowledge @partialDocument !clockIn !clockOut'],
-    [7, 'show @document'],
+    [7, 'show|read @document'],
+    [7, 'show|read @partialDocument document !documentsScreen !mapScreen'],
     [5, '@document short'],
     [3, 'document|@partialDocument|acknowledge'],
   ],
@@ -99,7 +105,9 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [11, 'evaluate @person @template|@partialTemplate !hazardForm'],
     [7, 'evaluate @person !hazardForm !clockOut'],
     [7, 'evaluate @template !hazardForm'],
+    [9, 'signOff @person @template|@partialTemplate !hazardForm'],
     [7, 'inspect @person @template'],
+    [5, '@person @template'],
     [2, 'evaluate|@template'],
   ],
   tagInspection: [
@@ -135,6 +143,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   scaffoldRegistration: [
     [9, 'register scaffold'],
+    [9.5, 'registerVerb @length|@buildType'],
     [7, 'register @length'],
     [6, 'scaffold @length create'],
     [2, 'scaffold'],
@@ -150,7 +159,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [8, 'colourTag !ask !tags !show'],
     [10, '@tag colour !ask'],
     [9, '@scaffold|tag change colour !ask !tags'],
-    [6, 'this change colour short'],
+    [6, 'this change colour short !idiom'],
     [10, '@tag dismantled !ask !needWork'],
     [10, 'tag|change dismantled @scaffold !needWork'],
     [8, 'changeTag tag|@tag|@scaffold'],
@@ -160,11 +169,14 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [6, 'requisition !requisitionsScreen'],
     [11, 'requisition !requisitionsScreen !remark'],
     [9.5, 'needWork'],
+    [7.5, 'workOrder deadline @scaffold|@partialScaffold|@tag|scaffold !worked'],
+    [5.5, 'workOrder @scaffold|@tag !worked !dismantled !ask'],
     [1, 'scaffold|@scaffold'],
   ],
   workPack: [
     [8, 'workPack workPackStatus !ask !workPacksScreen !@material'],
     [8, 'workPack editWorkPack !ask !workPacksScreen !@material !@time'],
+    [6, '@partialWorkPack hold !ask'],
     [2, 'workPack'],
   ],
   progressReport: [
@@ -184,12 +196,14 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [10, 'onHire @scaffold|@partialScaffold|@date|scaffold'],
     [6, 'onHire'],
     [5, 'lease @scaffold'],
+    [5, 'lease @partialScaffold @date'],
     [3, 'lease'],
   ],
   leaseEnd: [
     [7.5, 'offHire create|short'],
     [10.5, 'offHire @scaffold|@partialScaffold|@date|scaffold'],
     [6, 'offHire'],
+    [6, 'lease stop @scaffold'],
     [3, 'lease'],
   ],
   inventoryMovement: [
@@ -212,7 +226,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [2, '@time|@date'],
   ],
   threadMessage: [
-    [12, 'postMessage @scaffold|@partialScaffold|scaffold|this'],
+    [12, 'postMessage|tellCrew @scaffold|@partialScaffold|scaffold|this'],
     [9, 'message @scaffold'],
     [6, 'postMessage short'],
     [2, 'message|@scaffold'],
@@ -237,6 +251,7 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
     [10.5, 'timesheet show !create !@time timesheets|@period'],
     [10.5, 'timesheet @period'],
     [10.5, 'timesheet view'],
+    [7, 'timesheet screenWord'],
     [7, 'show hours'],
   ],
 };
@@ -250,11 +265,17 @@ export const SCREEN_RULES: Record<ScreenName, Rule[]> = {
   ],
   scan: [[8, 'scanScreen']],
   outbox: [[8, 'outboxScreen']],
-  myAttendance: [[9.5, 'myAttendanceScreen show|ask|short !hours !@time !timesheet']],
+  myAttendance: [
+    [9.5, 'myAttendanceScreen show|ask|short !hours !@time !timesheet'],
+    [9.5, 'myAttendanceScreen view|ask !@time !timesheet'],
+  ],
   attendance: [[8.5, 'attendanceScreen show|ask|short|screenWord']],
   workPacks: [[8, 'workPacksScreen show|ask|short']],
   requisitions: [[8, 'requisitionsScreen show|ask|short']],
-  leases: [[8, 'leasesScreen show|ask|short']],
+  leases: [
+    [8, 'leasesScreen show|ask|short'],
+    [10.5, 'leasesScreen ask !@scaffold !@partialScaffold'],
+  ],
   inventory: [
     [7, 'inventoryScreen show|ask|screenWord'],
     [5, 'inventoryScreen short'],

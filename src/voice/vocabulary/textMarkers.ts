@@ -6,7 +6,7 @@ const HAZARD_LIST =
 
 export const TEXT_MARKERS = {
   hazardAssessment: `${HAZARD_LIST}, ^ add hazard?`,
-  hazardRevision: `${HAZARD_LIST}, add|include|put|stick in? new|another|extra? hazard? of|for?, new|another|extra hazard is|of?, because of?, due to`,
+  hazardRevision: `${HAZARD_LIST}, add|include|put|stick in? new|another|extra? hazard? of|for?, new|another|extra hazard !card|assessment|analysis|form|sheet is|of?, because of?, due to`,
   toolboxTalk: 'topic|subject|title is|was|of?, about, called, titled, covering, regarding',
   tagStatusChange: 'because of?, reason is|being?, due to, on account of',
   requisition: 'purpose is|of?, reason is?, because, so that?',

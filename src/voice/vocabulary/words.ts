@@ -6,7 +6,7 @@ export const FILLERS = createWordSet(`um umm uh uhh uhm er err erm ah hmm mm eh 
 
 /** Words that recognisers also write in parts or as letters: "tool box", "F L H A". */
 export const COMPOUNDS = createWordSet(`flha flra jsa jha jsea tra swms lmra powra slam ppe qr wp
-  tbt hse srl mewp ewp h2s 3d am pm oclock toolbox tailgate tailboard timesheet timecard workpack
+  tbt hse srl ewp h2s 3d am pm oclock toolbox tailgate tailboard timesheet timecard workpack
   workpackage prestart preshift pretrip preuse preop prejob pretask reinspect reinspection reassess
   reopen reactivate retag redo rollcall headcount walkaround forklift telehandler stocktake outbox
   sitemap birdcage handrail scafftag offhire onhire homepage barcode everyone everybody
@@ -26,6 +26,7 @@ export const SPELLINGS = createSynonymMap(`
   rollcall, role call, roll coll
   onhire, on higher
   offhire, off higher, of hire
+  mewp, m ewp
   lease, leese
   jsa, jay ess ay, jay s a
   flha, eff el aitch ay, eff el h a, fla, flaw ha, flah
@@ -35,6 +36,9 @@ export const SPELLINGS = createSynonymMap(`
   yellow tag, yellowtag
   scaffold, scaff, scaf, scaffolding
   requisition, req, rec, reqs, recquisition, requistion, rack was ition
+  raise a requisition, raise a wreck, raise a rack, raise a rick
+  in a requisition, in a wreck
+  new requisition, new wreck
   sign me, sine me, signed me, sing me
   clock me, clog me, cluck me, clark me
   sign in, signin, sine in

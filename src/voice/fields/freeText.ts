@@ -34,7 +34,12 @@ export function findTextStart(utterance: Utterance, intent: Intent): number | un
 function trimSpan({ tokens }: Utterance, span: Span): Span {
   let { start, end } = span;
   const isEdge = (index: number): boolean => TEXT_EDGE_WORDS.has(getText(tokens, index));
-  while (start < end && isEdge(start)) start += 1;
+  // The "scaffold" of "a talk on scaffold access" is part of the topic.
+  const isTopic = (index: number): boolean =>
+    /^(on|about) (scaffold|tag)$/.test(`${getText(tokens, index - 1)} ${getText(tokens, index)}`) &&
+    index + 1 < end &&
+    !isEdge(index + 1);
+  while (start < end && isEdge(start) && !isTopic(start)) start += 1;
   while (end > start && end < tokens.length && isEdge(end - 1)) end -= 1;
   return { start, end };
 }

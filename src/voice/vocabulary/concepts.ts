@@ -179,7 +179,7 @@ const SCAFFOLD_CONCEPTS = {
     put in for * scaffold|build|mod|modification|adaption|alteration|dismantle|strip|strike`,
   needWork: `need|want * scaffold built|erected|put|for|at|on|by, need|want * @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn|down
     @scaffold|@tag needs * stripping|stripped|dismantling|dismantled|modifying|modified|altering|striking|down|mod|adapting, need|want new? scaffold $
-    get @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn, get|have scaffold built|erected|put, need|want * mod|modification|adaption|alteration|dismantle|strip on|to|of|for, ask for * scaffold|mod|modification|dismantle|strip|lift|adaption|alteration|extension
+    get tag? @scaffold|@tag * stripped|dismantled|struck|modified|altered|adapted|taken|torn, get|have scaffold built|erected|put, need|want * mod|modification|adaption|alteration|dismantle|strip on|to|of|for, ask for * scaffold|mod|modification|dismantle|strip|lift|adaption|alteration|extension
     can|could someone|somebody|you|we * build|erect|put * scaffold, build|erect me|us scaffold
     need|want extra|another|additional|more lift|bay|platform|handrail on|to|for|at|added, need|want * @scaffold|@tag * extended|raised|lowered|moved|removed|gone|demoed
     @scaffold|@tag can|must|should|has|ready to? be|come|for? down|strip|dismantle|struck|modified|adapted`,

@@ -155,7 +155,8 @@ export const INTENT_RULES: Record<Exclude<Intent, 'openScreen'>, Rule[]> = {
   ],
   tagStatusChange: [
     [5.5, '@scaffold colour !ask'],
-    [10, 'colourTag @tag|@scaffold !ask !tags'],
+    [10.5, 'colourTag @tag !ask !tags'],
+    [10, 'colourTag @scaffold !ask !tags'],
     [8, 'colourTag !ask !tags !show'],
     [10, '@tag colour !ask'],
     [9, '@scaffold|tag change colour !ask !tags'],

@@ -31,4 +31,5 @@ const androidProject = {
   testMatch: ['**/everyRoute.test.tsx'],
 };
 
-module.exports = { projects: [iosProject, androidProject], testTimeout: 180_000 };
+// With a cold cache, the first screen test also transpiles React Native.
+module.exports = { projects: [iosProject, androidProject], testTimeout: 400_000 };

@@ -4,6 +4,8 @@ import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from putlog.accounts.caller import Member
 from putlog.accounts.service import load_caller
@@ -27,6 +29,9 @@ async def stream_changes(socket: WebSocket, project_id: str) -> None:
             member = await authenticate_socket(socket, project_id)
         except (ApiError, TimeoutError):
             await socket.close(status.WS_1008_POLICY_VIOLATION)
+            return
+        except (OperationalError, PoolTimeoutError):
+            await socket.close(status.WS_1013_TRY_AGAIN_LATER)
             return
         with socket.app.state.broadcaster.subscribe(project_id) as subscription:
             sender = asyncio.create_task(send_changes(socket, subscription, member))

@@ -17,7 +17,6 @@ export const formSnapshotSchema = z.object({
   /** The record that the form edits, as it was when the form first opened. */
   base: recordSchema.nullable(),
 });
-export type FormSnapshot = z.infer<typeof formSnapshotSchema>;
 
 const sendErrorSchema = z.object({
   code: z.string(),

@@ -67,15 +67,21 @@ export function checkStoredOnce({ ledger, auditRows, phones }: Outcome): string[
 /** An edit may replace another phone's value only if its author saw that value. */
 export function checkNoLostUpdate({ ledger, auditRows }: Outcome): string[] {
   const editsByValue = new Map(ledger.map((submission) => [submission.edit?.value, submission]));
-  const hasSeen = ({ edit }: Submission, value: string): boolean =>
-    [...(edit?.seenValues ?? [])].some((seenValue) => {
-      const earlierEdit = editsByValue.get(String(seenValue));
-      return (
-        seenValue === value || (earlierEdit && isFolded(earlierEdit) && hasSeen(earlierEdit, value))
-      );
-    });
   const listRows = indexAuditRows(auditRows);
   const isFolded = (submission: Submission): boolean => listRows(submission).length === 0;
+
+  /** Includes what the author saw through their earlier edits that a Conflict folded away. */
+  function hasSeen({ edit }: Submission, value: string): boolean {
+    // A Set's iteration also visits the values that are added during it, each once.
+    const seenValues = new Set(edit?.seenValues);
+    for (const seenValue of seenValues) {
+      if (seenValue === value) return true;
+      const earlierEdit = editsByValue.get(String(seenValue));
+      if (!earlierEdit || !isFolded(earlierEdit)) continue;
+      earlierEdit.edit?.seenValues.forEach((earlierValue) => seenValues.add(earlierValue));
+    }
+    return false;
+  }
 
   const latestEdits = new Map<string, Submission>();
   return auditRows.flatMap(({ recordId, changes }) =>

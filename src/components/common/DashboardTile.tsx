@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     boxShadow: SHADOWS.card,
   },
-  content: { flexGrow: 1, justifyContent: 'space-between', padding: SPACING.md },
+  content: { padding: SPACING.md },
   top: { alignItems: 'flex-start' },
   figure: { alignItems: 'baseline', columnGap: SPACING.xs },
 });
